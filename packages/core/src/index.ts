@@ -1,0 +1,3 @@
+export * from "./dates/day";
+export * from "./money/currency";
+export type * from "./plan";
