@@ -1,0 +1,9 @@
+import { bodyOf, callerOf, z } from "../_shared/request.ts";
+import { serveJson } from "../_shared/serve.ts";
+import { transact } from "../_shared/service.ts";
+
+serveJson(async (request) => {
+  const user_id = await callerOf(request);
+  const body = await bodyOf(request, { token: z.string().max(100) });
+  return transact("accept_friend_link", { ...body, user_id });
+});

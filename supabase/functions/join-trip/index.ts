@@ -1,0 +1,12 @@
+import { bodyOf, callerOf, z } from "../_shared/request.ts";
+import { serveJson } from "../_shared/serve.ts";
+import { transact } from "../_shared/service.ts";
+
+serveJson(async (request) => {
+  const user_id = await callerOf(request);
+  const body = await bodyOf(request, {
+    code: z.string().max(100),
+    token: z.string().max(100).nullish(),
+  });
+  return transact("accept_invite", { ...body, user_id });
+});
