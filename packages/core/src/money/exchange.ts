@@ -2,40 +2,50 @@ import type { RateSnapshot } from "../plan";
 import { minorPerUnit, type CurrencyCode, type Minor } from "./currency";
 import { dividedBy, rounded, times, wholeFraction, type Fraction } from "./fraction";
 
-/** Converts into one currency. Both functions answer null where a rate is missing. */
+/** An amount in the home currency, or null while it waits for an exchange rate. */
+export type Converted = Minor | null;
+
+export const plus = (a: Converted, b: Converted) => (a === null || b === null ? null : a + b);
+
+export const less = (a: Converted, b: Converted) => (a === null || b === null ? null : a - b);
+
 export interface Exchange {
-  /** What one minor unit of `from` is worth, unrounded. */
-  rate(from: CurrencyCode): Fraction | null;
-  convert(amount: Minor, from: CurrencyCode): Minor | null;
+  toHome(amount: Minor, from: CurrencyCode): Converted;
+  /** Null where a rate is missing. */
+  unrounded(amount: Fraction, from: CurrencyCode, to?: CurrencyCode): Fraction | null;
 }
 
+const DECIMAL = /^(\d+)(?:\.(\d+))?$/;
+
 function minorPerDollar(currency: CurrencyCode, rates: RateSnapshot | null): Fraction | null {
-  const [, whole, fraction = ""] =
-    /^(\d+)(?:\.(\d+))?$/.exec(rates?.perDollar[currency] ?? "") ?? [];
-  if (whole === undefined) return null;
+  const [, whole = "0", fraction = ""] = DECIMAL.exec(rates?.perDollar[currency] ?? "") ?? [];
   const over = BigInt(whole + fraction) * BigInt(minorPerUnit(currency));
   return over > 0n ? { over, under: BigInt(`1${"0".repeat(fraction.length)}`) } : null;
 }
 
-function rateBetween(from: CurrencyCode, to: CurrencyCode, rates: RateSnapshot | null) {
-  if (from === to) return wholeFraction(1);
-  const source = minorPerDollar(from, rates);
-  const target = minorPerDollar(to, rates);
-  return source && target && dividedBy(target, source);
-}
-
 /** For many conversions: each rate's text is read once. */
-export function exchangeInto(to: CurrencyCode, rates: RateSnapshot | null): Exchange {
-  const known: Partial<Record<CurrencyCode, Fraction | null>> = {};
-  const rate = (from: CurrencyCode) => (known[from] ??= rateBetween(from, to, rates));
-  return {
-    rate,
-    convert(amount, from) {
-      if (from === to || amount === 0) return amount;
-      const worth = rate(from);
-      return worth && rounded(times(wholeFraction(amount), worth));
-    },
-  };
+export function exchangeInto(home: CurrencyCode, rates: RateSnapshot | null): Exchange {
+  const read = new Map<CurrencyCode, Fraction | null>();
+
+  function perDollar(currency: CurrencyCode) {
+    if (!read.has(currency)) read.set(currency, minorPerDollar(currency, rates));
+    return read.get(currency);
+  }
+
+  function unrounded(amount: Fraction, from: CurrencyCode, to = home) {
+    if (from === to) return amount;
+    const source = perDollar(from);
+    const target = perDollar(to);
+    return source && target ? dividedBy(times(amount, target), source) : null;
+  }
+
+  function toHome(amount: Minor, from: CurrencyCode) {
+    if (from === home || amount === 0) return amount;
+    const exact = unrounded(wholeFraction(amount), from);
+    return exact && rounded(exact);
+  }
+
+  return { toHome, unrounded };
 }
 
 /** Exact, and rounded once with halves away from zero. Null where a rate is missing. */
@@ -44,4 +54,4 @@ export const convert = (
   from: CurrencyCode,
   to: CurrencyCode,
   rates: RateSnapshot | null,
-) => exchangeInto(to, rates).convert(amount, from);
+) => exchangeInto(to, rates).toHome(amount, from);

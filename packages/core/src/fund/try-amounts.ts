@@ -1,0 +1,31 @@
+import type { Day } from "../dates/day";
+import type { Minor } from "../money/currency";
+import { plus } from "../money/exchange";
+import { forecastFund, type FundForecast } from "./forecast";
+import { fundDay, type FundSchedule } from "./schedule";
+
+export interface Trial {
+  /** Like a real change, it applies from the next saving day on. */
+  monthlySaving?: Minor;
+  /** Negative takes money out. */
+  oneOff?: { date: Day; amount: Minor };
+}
+
+function withOneOff(schedule: FundSchedule, date: Day, amount: Minor): FundSchedule {
+  if (date <= schedule.today) return { ...schedule, inFundToday: schedule.inFundToday + amount };
+
+  const day = schedule.days.find((other) => other.date === date) ?? fundDay(date);
+  const before = schedule.days.filter((other) => other.date < date);
+  const after = schedule.days.filter((other) => other.date > date);
+  const changed = { ...day, entered: plus(day.entered, amount) };
+  return { ...schedule, days: [...before, changed, ...after] };
+}
+
+/** The forecast as it would be with other amounts. It reads days and trips, never the costs. */
+export function tryAmounts(
+  { fund }: { fund: { schedule: FundSchedule } },
+  { monthlySaving = fund.schedule.monthlySaving, oneOff }: Trial,
+): FundForecast {
+  const schedule = { ...fund.schedule, monthlySaving };
+  return forecastFund(oneOff ? withOneOff(schedule, oneOff.date, oneOff.amount) : schedule);
+}

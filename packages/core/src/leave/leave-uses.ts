@@ -1,0 +1,65 @@
+import { compareDays, shiftDays, weekdaysIn, type Day, type DaySpan } from "../dates/day";
+import type { Leave, LeaveEntry, Trip } from "../plan";
+import { exactDays, leaveYearStart } from "./accrual";
+
+export interface DatedTrip extends DaySpan {
+  trip: Trip;
+}
+
+interface Use {
+  /** Unique within a leave year. */
+  id: string;
+  date: Day;
+  /** Negative is taken, positive is gained. */
+  days: number;
+}
+
+/** The part of a trip that lies in one leave year, from `date` to `end`. */
+export interface TripLeave extends Use {
+  kind: "trip";
+  trip: Trip;
+  end: Day;
+}
+
+export interface OtherLeave extends Use {
+  kind: "other";
+  entry: LeaveEntry;
+}
+
+export type LeaveUse = TripLeave | OtherLeave;
+
+export const leaveDaysOf = ({ trip, start, end }: DatedTrip) =>
+  trip.leaveDays ?? weekdaysIn(start, end);
+
+/** Shares `days` between leave years by weekdays, rounding the earlier part to a half day. */
+function tripParts({ trip, start, end }: DatedTrip, days: number, startMonth: number): TripLeave[] {
+  const part = (until: Day, taken: number): TripLeave => ({
+    kind: "trip",
+    id: trip.id,
+    date: start,
+    days: exactDays(-taken),
+    trip,
+    end: until,
+  });
+
+  const newYear = leaveYearStart(start, startMonth, 1);
+  if (end < newYear || weekdaysIn(newYear, end) === 0) return [part(end, days)];
+
+  const yearEnd = shiftDays(newYear, -1);
+  const halves = exactDays((2 * days * weekdaysIn(start, yearEnd)) / weekdaysIn(start, end));
+  const earlier = Math.min(days, Math.round(halves) / 2);
+  const later = tripParts({ trip, start: newYear, end }, days - earlier, startMonth);
+  return [part(yearEnd, earlier), ...later];
+}
+
+/** In date order. On one day, leave gained comes first and trips come last. */
+export function leaveUses(leave: Leave, trips: readonly DatedTrip[]): LeaveUse[] {
+  const other = leave.entries
+    .map((entry): LeaveUse => {
+      const { id, date, days } = entry;
+      return { kind: "other", id, date, days, entry };
+    })
+    .sort((a, b) => Math.sign(b.days) - Math.sign(a.days));
+  const parts = trips.flatMap((trip) => tripParts(trip, leaveDaysOf(trip), leave.yearStartMonth));
+  return other.concat(parts).sort((a, b) => compareDays(a.date, b.date));
+}

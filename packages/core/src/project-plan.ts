@@ -1,0 +1,98 @@
+import { compareDays, type Day } from "./dates/day";
+import { forecastFund, type FundForecast } from "./fund/forecast";
+import { fundToday, type FundToday } from "./fund/fund-today";
+import { writeLedger, type FundLedger } from "./fund/ledger";
+import { scheduleFund, type FundSchedule } from "./fund/schedule";
+import type { TripFunding } from "./fund/trip-verdict";
+import { leaveDaysOf } from "./leave/leave-uses";
+import { projectLeave, type LeaveOutlook } from "./leave/project-leave";
+import type { CurrencyCode } from "./money/currency";
+import { exchangeInto, type Exchange } from "./money/exchange";
+import { staleRatesDate } from "./money/stale-rates";
+import type { Plan, Trip } from "./plan";
+import { tripFigures, type TripFigures } from "./trips/trip-figures";
+
+/** A plan seen from one day. Every badge, chart, list and reminder reads this, so they agree. */
+export interface Outlook {
+  today: Day;
+  /** The home currency, which every amount is in unless it says otherwise. */
+  currency: CurrencyCode;
+  toHome: Exchange["toHome"];
+  /** The date of the rates, when they are old and the plan uses them. */
+  staleRatesFrom: Day | null;
+  /** By start date. */
+  trips: TripOutlook[];
+  /** Planned and ongoing trips, by start date. */
+  upcoming: TripOutlook[];
+  /** Newest first. */
+  past: TripOutlook[];
+  tripById: ReadonlyMap<string, TripOutlook>;
+  fund: FundOutlook;
+  leave: LeaveOutlook;
+}
+
+export interface TripOutlook extends TripFigures {
+  /** Null once the trip is over. */
+  funding: TripFunding | null;
+  leaveDays: number;
+  leaveFollowsDates: boolean;
+  /** The leave left once the trip begins. Null after that. */
+  leaveAfter: number | null;
+  leaveNotEarned: boolean;
+}
+
+export interface FundOutlook extends FundToday, FundLedger, FundForecast {
+  /** The latest trip to be over since the balance was updated, which is a reason to update it. */
+  endedSinceUpdate: Trip | null;
+  /** What `tryAmounts` works from. */
+  schedule: FundSchedule;
+}
+
+function projectFund(plan: Plan, trips: readonly TripFigures[], today: Day): FundOutlook {
+  const now = fundToday(plan.fund, today);
+  const schedule = scheduleFund(plan, trips, now, today);
+  const ended = trips.filter(({ status, end }) => status === "past" && end > plan.fund.openingDate);
+  return {
+    endedSinceUpdate: ended.at(-1)?.trip ?? null,
+    schedule,
+    ...now,
+    ...writeLedger(schedule),
+    ...forecastFund(schedule),
+  };
+}
+
+export function projectPlan(plan: Plan, today: Day): Outlook {
+  const { currency } = plan.profile;
+  const exchange = exchangeInto(currency, plan.rates);
+  const figures = plan.trips
+    .map((trip) => tripFigures(trip, today, exchange))
+    .sort((a, b) => compareDays(a.start, b.start) || compareDays(a.end, b.end));
+  const fund = projectFund(plan, figures, today);
+  const leave = projectLeave(plan.leave, figures, today);
+
+  const fundingOf = new Map(fund.trips.map((funding) => [funding.trip, funding]));
+  const trips = figures.map((own): TripOutlook => {
+    const leaveLines = leave.linesOfTrip(own.trip.id);
+    return {
+      funding: fundingOf.get(own.trip) ?? null,
+      leaveDays: leaveDaysOf(own),
+      leaveFollowsDates: own.trip.leaveDays === null,
+      leaveAfter: own.status === "planned" ? (leaveLines[0]?.left ?? null) : null,
+      leaveNotEarned: leaveLines.some((line) => line.notEarned),
+      ...own,
+    };
+  });
+
+  return {
+    today,
+    currency,
+    toHome: exchange.toHome,
+    staleRatesFrom: staleRatesDate(plan, today),
+    trips,
+    upcoming: trips.filter((trip) => trip.status !== "past"),
+    past: trips.filter((trip) => trip.status === "past").reverse(),
+    tripById: new Map(trips.map((outlook) => [outlook.trip.id, outlook])),
+    fund,
+    leave,
+  };
+}

@@ -1,0 +1,47 @@
+import type { Day } from "../dates/day";
+import type { Minor } from "../money/currency";
+import type { Converted, Exchange } from "../money/exchange";
+import type { Cost, Fund, Share, Trip } from "../plan";
+
+/** One cost as the user sees it, in the home currency. */
+export interface CostFigures {
+  amount: Converted;
+  /** The user's share in the cost's currency, unless they are not in the split. */
+  share: Share | undefined;
+  ownShare: Converted;
+  outstanding: Converted;
+  overpaid: Converted;
+  paid: boolean;
+  overdue: boolean;
+  allYours: boolean;
+}
+
+export const ownShareOf = (trip: Trip, cost: Cost) =>
+  cost.shares.find((share) => share.seat === trip.seat);
+
+export const outstandingOf = (share: Share): Minor => Math.max(0, share.amount - share.paid);
+
+export const overpaidOf = (share: Share): Minor => Math.max(0, share.paid - share.amount);
+
+/** A share due before the last balance update may be out of that balance already. */
+export const tickMustAsk = (cost: Pick<Cost, "due">, fund: Pick<Fund, "openingDate">) =>
+  cost.due < fund.openingDate;
+
+export function costFigures(
+  { today, toHome }: { today: Day; toHome: Exchange["toHome"] },
+  trip: Trip,
+  cost: Cost,
+): CostFigures {
+  const share = ownShareOf(trip, cost);
+  const outstanding = share ? outstandingOf(share) : 0;
+  return {
+    amount: toHome(cost.amount, cost.currency),
+    share,
+    ownShare: toHome(share?.amount ?? 0, cost.currency),
+    outstanding: toHome(outstanding, cost.currency),
+    overpaid: toHome(share ? overpaidOf(share) : 0, cost.currency),
+    paid: share !== undefined && outstanding === 0,
+    overdue: outstanding > 0 && cost.due < today,
+    allYours: share?.amount === cost.amount,
+  };
+}
