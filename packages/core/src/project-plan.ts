@@ -50,7 +50,7 @@ export interface FundOutlook extends FundToday, FundLedger, FundForecast {
 
 function projectFund(plan: Plan, trips: readonly TripFigures[], today: Day): FundOutlook {
   const now = fundToday(plan.fund, today);
-  const schedule = scheduleFund(plan, trips, now, today);
+  const schedule = scheduleFund(plan, trips, now.inFundToday, today);
   const ended = trips.filter(({ status, end }) => status === "past" && end > plan.fund.openingDate);
   return {
     endedSinceUpdate: ended.at(-1)?.trip ?? null,

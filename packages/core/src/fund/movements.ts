@@ -4,7 +4,6 @@ import { less, type Converted } from "../money/exchange";
 import type { Cost, Fund, FundEntry, Stay, Trip } from "../plan";
 import type { TripFigures } from "../trips/trip-figures";
 import { hasHappened } from "./fund-today";
-import { nextSavingDay } from "./saving-days";
 
 interface Dated {
   /** Unique in the ledger, and steady from one projection to the next. */
@@ -44,15 +43,6 @@ export interface BudgetMovement extends Dated {
 
 export type TripMovement = ShareMovement | BudgetMovement;
 export type Movement = SavingMovement | OneOffMovement | TripMovement;
-
-/** Savings from the day `first` up to and including `until`. */
-export function savingMovements(fund: Fund, first: Day, until: Day) {
-  const savings: SavingMovement[] = [];
-  for (let date = first; date <= until; date = nextSavingDay(date, fund.savingDay)) {
-    savings.push({ kind: "saving", id: date, date, amount: fund.monthlySaving });
-  }
-  return savings;
-}
 
 /** All else that is still to move, in the order that it takes within a day: in, then out. */
 export function plannedMovements(fund: Fund, trips: readonly TripFigures[], today: Day) {

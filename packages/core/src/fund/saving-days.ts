@@ -11,3 +11,8 @@ export const nextSavingDay = (after: Day, savingDay: number, nth = 1): Day =>
 /** Counts those after `after`, up to and including `until`. */
 export const countSavingDays = (after: Day, until: Day, savingDay: number) =>
   Math.max(0, lastSavingMonth(until, savingDay) - lastSavingMonth(after, savingDay));
+
+export const savingDaysIn = (after: Day, until: Day, savingDay: number) =>
+  Array.from({ length: countSavingDays(after, until, savingDay) }, (_, index) =>
+    nextSavingDay(after, savingDay, index + 1),
+  );

@@ -4,9 +4,9 @@ import type { CurrencyCode, Minor } from "../money/currency";
 import { plus, type Converted } from "../money/exchange";
 import type { Plan, Trip } from "../plan";
 import type { TripFigures } from "../trips/trip-figures";
-import type { FundToday } from "./fund-today";
-import { largerOutgoing, plannedMovements, savingMovements } from "./movements";
+import { largerOutgoing, plannedMovements } from "./movements";
 import type { BudgetMovement, Movement, TripMovement } from "./movements";
+import { savingDaysIn } from "./saving-days";
 
 export const CHART_MONTHS = 24;
 
@@ -18,7 +18,6 @@ export interface FundSchedule {
   inFundToday: Minor;
   monthlySaving: Minor;
   savingDay: number;
-  nextSaving: Day;
   /** Today, the chart's last day and each day on which money moves, in order. */
   days: FundDay[];
   /** The trips that are not over, by start date. */
@@ -96,14 +95,15 @@ function drawsByTrip(trips: readonly TripFigures[], days: readonly FundDay[], to
 export function scheduleFund(
   { fund, profile }: Plan,
   trips: readonly TripFigures[],
-  { inFundToday, nextSaving }: FundToday,
+  inFundToday: Minor,
   today: Day,
 ): FundSchedule {
   const chartEnd = shiftMonths(today, CHART_MONTHS);
   const byDay = groupedBy(plannedMovements(fund, trips, today), (movement) => movement.date);
-  const horizon = [nextSaving, ...byDay.keys()].reduce(laterOf, chartEnd);
-  for (const saving of savingMovements(fund, nextSaving, horizon)) {
-    byDay.set(saving.date, [saving, ...(byDay.get(saving.date) ?? [])]);
+  const horizon = [...byDay.keys()].reduce(laterOf, chartEnd);
+  for (const date of savingDaysIn(laterOf(today, fund.savingAfter), horizon, fund.savingDay)) {
+    const saving: Movement = { kind: "saving", id: date, date, amount: fund.monthlySaving };
+    byDay.set(date, [saving, ...(byDay.get(date) ?? [])]);
   }
   const dates = [...new Set([today, chartEnd, ...byDay.keys()])].sort();
   const days = dates.map((date) => fundDay(date, byDay.get(date)));
@@ -115,7 +115,6 @@ export function scheduleFund(
     inFundToday,
     monthlySaving: fund.monthlySaving,
     savingDay: fund.savingDay,
-    nextSaving,
     days,
     trips: drawsByTrip(trips, days, today),
   };

@@ -2,6 +2,7 @@ import type { Day } from "../dates/day";
 import type { Minor } from "../money/currency";
 import { plus } from "../money/exchange";
 import { forecastFund, type FundForecast } from "./forecast";
+import { savingDaysIn } from "./saving-days";
 import { fundDay, type FundSchedule } from "./schedule";
 
 export interface Trial {
@@ -14,9 +15,15 @@ export interface Trial {
 function withOneOff(schedule: FundSchedule, date: Day, amount: Minor): FundSchedule {
   if (date <= schedule.today) return { ...schedule, inFundToday: schedule.inFundToday + amount };
 
-  const day = schedule.days.find((other) => other.date === date) ?? fundDay(date);
-  const before = schedule.days.filter((other) => other.date < date);
-  const after = schedule.days.filter((other) => other.date > date);
+  // The schedule ends with the plan, so a later one-off needs the savings up to its day.
+  const laterSavings = savingDaysIn(schedule.days.at(-1)!.date, date, schedule.savingDay);
+  const days = schedule.days.concat(
+    laterSavings.map((saving) => ({ ...fundDay(saving), isSavingDay: true })),
+  );
+
+  const day = days.find((other) => other.date === date) ?? fundDay(date);
+  const before = days.filter((other) => other.date < date);
+  const after = days.filter((other) => other.date > date);
   const changed = { ...day, entered: plus(day.entered, amount) };
   return { ...schedule, days: [...before, changed, ...after] };
 }

@@ -4,7 +4,7 @@ import { CURRENCY_CODES, type CurrencyCode } from "../money/currency";
 const SYMBOLS: Record<CurrencyCode, string[]> = {
   USD: ["$", "us$", "$us"],
   EUR: ["€", "euro", "euros"],
-  GBP: ["£", "￡", "£gb"],
+  GBP: ["£", "￡", "£gb", "uk£"],
   JPY: ["¥", "￥", "jp¥", "円", "yen"],
   AUD: ["$", "a$", "au$", "$au"],
   CAD: ["$", "c$", "ca$", "$ca"],
