@@ -1,0 +1,1 @@
+export { SignInAgainSheet as default } from "@/features/sign-in/sign-in-again-sheet";

@@ -1,0 +1,53 @@
+import { type Href, router, usePathname, useSegments } from "expo-router";
+import { useEffect, useRef } from "react";
+
+import { useAppDispatch, useAppState } from "@/store/hooks";
+import { linkFollowed } from "@/store/pending-link";
+import { signOut } from "@/store/session";
+import { refreshIfIdle } from "@/store/sync";
+import { hideSnack } from "@/ui/snackbar";
+
+function useRouteHas(segment: string) {
+  const segments: string[] = useSegments();
+  return segments.includes(segment);
+}
+
+/** Refreshes as each page comes to the front. A sheet's own save has done so already. */
+export function useRefreshOnNavigation() {
+  const dispatch = useAppDispatch();
+  const pathname = usePathname();
+  const inSheet = useRouteHas("(sheets)");
+  const lastPage = useRef<string>(null);
+  useEffect(() => {
+    // A page's message would cover the fields of a sheet that opens over it.
+    if (inSheet) hideSnack();
+    if (lastPage.current && (inSheet || lastPage.current === pathname)) return;
+    lastPage.current = pathname;
+    dispatch(refreshIfIdle());
+  }, [dispatch, inSheet, pathname]);
+}
+
+/** When the session ends by itself, clears the device, but not from under an open form. */
+export function useLapsedSession() {
+  const dispatch = useAppDispatch();
+  const inSheet = useRouteHas("(sheets)");
+  const inOnboarding = useRouteHas("onboarding");
+  const lapsed = useAppState(
+    ({ connection, synced }) => connection.session === "lapsed" && synced.account !== null,
+  );
+  useEffect(() => {
+    if (lapsed && !inSheet && !inOnboarding) void dispatch(signOut({ unasked: true }));
+  }, [dispatch, inOnboarding, inSheet, lapsed]);
+}
+
+/** Opens the confirmation of a link that was waiting for the tabs to be on screen. */
+export function usePendingLink() {
+  const dispatch = useAppDispatch();
+  const link = useAppState((state) => state.pendingLink);
+  const inTabs = useRouteHas("(tabs)");
+  useEffect(() => {
+    if (!link || !inTabs) return;
+    dispatch(linkFollowed());
+    router.push(link as Href);
+  }, [dispatch, inTabs, link]);
+}

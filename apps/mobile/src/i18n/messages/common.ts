@@ -1,0 +1,15 @@
+export const common = {
+  appName: "Leeway",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  days: "{count, plural, one {{number} day} other {{number} days}}",
+  delete: "Delete",
+  done: "Done",
+  loading: "Loading",
+  save: "Save",
+  signOut: "Sign out",
+  tryAgain: "Try again",
+  undo: "Undo",
+  waitingForRates: "Waiting for exchange rates",
+} as const;

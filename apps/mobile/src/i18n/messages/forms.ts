@@ -1,0 +1,30 @@
+export const forms = {
+  currency: "Currency",
+  daysUnit: "days",
+  chooseDate: "Choose a date",
+  tooLong: "Use at most {limit} characters. This has {length}.",
+  dateMissing: "Choose a date.",
+  offline: "You’re offline. What you entered stays here until you can save it.",
+  amount: {
+    empty: "Enter an amount.",
+    zero: "Enter an amount above zero.",
+    "not-a-number": "Enter an amount in figures, like {example}.",
+    negative: "This amount can’t be below zero.",
+    "too-many-decimals": "Use at most two decimals, like {example}.",
+    "no-decimals": "Yen has no decimals. Enter whole yen.",
+    "too-large": "The largest amount is {limit}.",
+    "other-currency": "This looks like another currency. The amount here is in {currency}.",
+  },
+  days: {
+    empty: "Enter a number of days.",
+    "not-a-number": "Enter the days in figures, like {example}.",
+    negative: "The days can’t be below zero.",
+    "too-many-decimals": "Use at most three decimals.",
+    "too-large": "The most is {limit} days.",
+  },
+  discard: {
+    title: "Discard your changes?",
+    message: "What you entered here has not been saved.",
+    confirm: "Discard",
+  },
+} as const;

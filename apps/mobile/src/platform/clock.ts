@@ -1,0 +1,3 @@
+import { dayOf } from "@leeway/core";
+
+export const deviceToday = () => dayOf(new Date());

@@ -1,0 +1,8 @@
+import { ScrollView, type ScrollViewProps } from "react-native";
+
+export { Fragment as KeyboardProvider } from "react";
+
+/** Browsers keep the focused field in view by themselves. */
+export function FormScroll(props: ScrollViewProps) {
+  return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const reminders = createSlice({ name: "reminders", initialState: {}, reducers: {} });

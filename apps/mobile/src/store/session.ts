@@ -1,0 +1,27 @@
+import { type Account, dropSession } from "@/data/auth";
+
+import { foundNoSession, sessionLapsed } from "./connection";
+import type { Thunk } from "./state";
+import { refresh } from "./sync";
+import { signedIn, signedOut } from "./synced";
+
+export const sessionReported =
+  (account: Account | null): Thunk =>
+  (dispatch, getState) => {
+    const { synced, connection } = getState();
+    if (!account) {
+      dispatch(synced.account ? sessionLapsed() : foundNoSession());
+      return;
+    }
+    dispatch(signedIn(account));
+    if (synced.account?.id !== account.id || connection.session === "lapsed")
+      void dispatch(refresh());
+  };
+
+/** Clears the device, with or without a connection. */
+export const signOut =
+  ({ unasked = false } = {}): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await dropSession({ online: !unasked && getState().connection.online });
+    dispatch(signedOut({ unasked }));
+  };

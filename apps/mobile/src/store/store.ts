@@ -1,0 +1,41 @@
+import { configureStore } from "@reduxjs/toolkit";
+import {
+  type PersistConfig,
+  type PersistedState,
+  persistReducer,
+  persistStore,
+} from "redux-persist";
+
+import { deviceToday } from "@/platform/clock";
+
+import { deviceStorage } from "./device-storage";
+import { outlookOf } from "./selectors";
+import { rootReducer, type State } from "./state";
+
+/** A cache that the engine can't read is rejected, so the plan is fetched again. */
+async function openCache(stored: PersistedState) {
+  const plan = stored && (stored as PersistedState & State).synced.plan;
+  if (plan) outlookOf(plan, deviceToday());
+  return stored;
+}
+
+const persistence: PersistConfig<State> & { deserialize: boolean } = {
+  key: "leeway",
+  version: 1,
+  whitelist: ["synced", "pendingLink", "reminders"],
+  storage: deviceStorage,
+  serialize: false,
+  deserialize: false,
+  migrate: openCache,
+  // After its default of 5 s, a slow read would be overwritten with an empty state.
+  timeout: 0,
+};
+
+export const store = configureStore({
+  reducer: persistReducer(persistence, rootReducer),
+  // Both development checks walk the whole plan on every action.
+  middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
+});
+
+/** Settles once the cache has been read into the store. */
+export const cacheOpened = new Promise<void>((resolve) => persistStore(store, null, resolve));

@@ -1,0 +1,80 @@
+import Check from "lucide-react-native/icons/check";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { type Glyph, Icon } from "./icon";
+import { Column, Row } from "./layout";
+import { Text } from "./text";
+import { type Tone, useTone } from "./theme";
+import { RADIUS, SPACE } from "./tokens";
+
+/** Colour never speaks alone. */
+const GLYPHS = { danger: CircleAlert, caution: TriangleAlert, good: Check, neutral: Info };
+
+interface BadgeProps {
+  tone: Tone;
+  title: string;
+  glyph?: Glyph;
+}
+
+export function Badge({ tone, title, glyph }: BadgeProps) {
+  const { ink, fill } = useTone(tone);
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: fill }]}>
+      <Icon glyph={glyph ?? GLYPHS[tone]} size={14} ink={ink} />
+      <Text variant="tag" ink={ink}>
+        {title}
+      </Text>
+    </Row>
+  );
+}
+
+interface NoticeProps extends BadgeProps {
+  message?: string;
+  /** Screen readers announce it as it appears. */
+  alert?: boolean;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function Notice({ tone, title, glyph, message, alert, children }: NoticeProps) {
+  const { ink, fill } = useTone(tone);
+  return (
+    <Column
+      gap="xs"
+      role={alert ? "alert" : undefined}
+      style={[styles.notice, { backgroundColor: fill }]}
+    >
+      <Row gap="sm" align="flex-start">
+        <View style={styles.glyph}>
+          <Icon glyph={glyph ?? GLYPHS[tone]} size={18} ink={ink} />
+        </View>
+        <Text variant={message ? "strong" : "label"} ink={tone === "neutral" ? "text" : ink}>
+          {title}
+        </Text>
+      </Row>
+      {message ? <Text style={styles.message}>{message}</Text> : null}
+      {children ? (
+        <Row gap="sm" wrap style={styles.actions}>
+          {children}
+        </Row>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.sm,
+  },
+  notice: { padding: SPACE.md, borderRadius: RADIUS.lg },
+  glyph: { paddingTop: 1 },
+  message: { fontSize: 14, lineHeight: 20 },
+  actions: { marginTop: SPACE.sm },
+});
