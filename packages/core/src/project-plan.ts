@@ -48,9 +48,14 @@ export interface FundOutlook extends FundToday, FundLedger, FundForecast {
   schedule: FundSchedule;
 }
 
-function projectFund(plan: Plan, trips: readonly TripFigures[], today: Day): FundOutlook {
+function projectFund(
+  plan: Plan,
+  trips: readonly TripFigures[],
+  today: Day,
+  exchange: Exchange,
+): FundOutlook {
   const now = fundToday(plan.fund, today);
-  const schedule = scheduleFund(plan, trips, now.inFundToday, today);
+  const schedule = scheduleFund(plan, trips, now.inFundToday, today, exchange);
   const ended = trips.filter(({ status, end }) => status === "past" && end > plan.fund.openingDate);
   return {
     endedSinceUpdate: ended.at(-1)?.trip ?? null,
@@ -67,7 +72,7 @@ export function projectPlan(plan: Plan, today: Day): Outlook {
   const figures = plan.trips
     .map((trip) => tripFigures(trip, today, exchange))
     .sort((a, b) => compareDays(a.start, b.start) || compareDays(a.end, b.end));
-  const fund = projectFund(plan, figures, today);
+  const fund = projectFund(plan, figures, today, exchange);
   const leave = projectLeave(plan.leave, figures, today);
 
   const fundingOf = new Map(fund.trips.map((funding) => [funding.trip, funding]));

@@ -10,26 +10,40 @@ export interface DaySpan {
 }
 
 const MS_PER_DAY = 86_400_000;
+const DAYS_TO_1970 = 719_469;
+const ZERO = "0".charCodeAt(0);
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
 
-/** Days since 1970. A date with no time parses as UTC, where every day is equally long. */
-const dayNumber = (day: Day) => Date.parse(day) / MS_PER_DAY;
+const digitPair = (day: Day, at: number) =>
+  (day.charCodeAt(at) - ZERO) * 10 + day.charCodeAt(at + 1) - ZERO;
+
+const yearOf = (day: Day) => digitPair(day, 0) * 100 + digitPair(day, 2);
+
+const monthIndexOf = (day: Day) => digitPair(day, 5) - 1;
+
+export const dayOfMonth = (day: Day) => digitPair(day, 8);
+
+/** Days since 1970. Years are counted from March, which puts a leap day at their end. */
+function dayNumber(day: Day) {
+  const sinceMarch = monthNumber(day) - 2;
+  const years = Math.floor(sinceMarch / 12);
+  const leapDays = Math.floor(years / 4) - Math.floor(years / 100) + Math.floor(years / 400);
+  const inEarlierMonths = Math.round((sinceMarch % 12) * 30.6);
+  return years * 365 + leapDays + inEarlierMonths + dayOfMonth(day) - DAYS_TO_1970;
+}
 
 /** The day that it is at that instant where the device is. */
 export const dayOf = (date: Date): Day => lightFormat(date, "yyyy-MM-dd");
 
 /** Local noon, which no clock change can push into another day. */
-export const dateOf = (day: Day) =>
-  new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dayOfMonth(day), 12);
+export const dateOf = (day: Day) => new Date(yearOf(day), monthIndexOf(day), dayOfMonth(day), 12);
 
 export const isDay = (text: string) =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(dayNumber(text)) && shiftDays(text, 0) === text;
-
-export const dayOfMonth = (day: Day) => Number(day.slice(8));
+  /^\d{4}-\d\d-\d\d$/.test(text) && shiftDays(text, 0) === text;
 
 /** Months since January of year 0, so that months can be counted by subtraction. */
-export const monthNumber = (day: Day) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
+export const monthNumber = (day: Day) => yearOf(day) * 12 + monthIndexOf(day);
 
 export const dayInMonth = (month: number, day: number): Day =>
   `${Math.floor(month / 12)}-${twoDigits((month % 12) + 1)}-${twoDigits(day)}`;

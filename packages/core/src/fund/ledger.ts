@@ -1,4 +1,4 @@
-import { dayInMonth, monthNumber, type Day } from "../dates/day";
+import { compareDays, dayInMonth, monthNumber, type Day } from "../dates/day";
 import { plus, type Converted } from "../money/exchange";
 import type { Movement, ShareMovement } from "./movements";
 import type { FundSchedule } from "./schedule";
@@ -28,7 +28,13 @@ export interface FundLedger {
 const isOverdue = (line: LedgerLine): line is LedgerLine<ShareMovement> =>
   line.movement.kind === "share" && line.movement.overdue;
 
-export function writeLedger({ days, inFundToday }: FundSchedule): FundLedger {
+const firstDue = (movement: Movement) =>
+  movement.kind === "share" ? movement.cost.due : movement.date;
+
+const oldestFirst = (movements: readonly Movement[]) =>
+  [...movements].sort((a, b) => compareDays(firstDue(a), firstDue(b)));
+
+export function writeLedger({ today, days, inFundToday }: FundSchedule): FundLedger {
   const ledger: LedgerLine[] = [];
   const overdue: LedgerLine<ShareMovement>[] = [];
   const months = new Map<number, LedgerLine[]>();
@@ -38,7 +44,7 @@ export function writeLedger({ days, inFundToday }: FundSchedule): FundLedger {
   for (const { date, movements } of days) {
     const month = monthNumber(date);
     const monthLines = months.get(month) ?? [];
-    for (const movement of movements) {
+    for (const movement of date === today ? oldestFirst(movements) : movements) {
       if (movement.kind === "saving" && movement.amount === 0) continue;
       if (movement.kind !== "budget") balance = plus(balance, movement.amount);
       withBudgets = plus(withBudgets, movement.amount);

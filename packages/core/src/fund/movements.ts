@@ -1,9 +1,11 @@
-import { compareDays, laterOf, type Day } from "../dates/day";
+import { laterOf, type Day } from "../dates/day";
 import type { Minor } from "../money/currency";
-import { less, type Converted } from "../money/exchange";
+import { less, type Converted, type Exchange } from "../money/exchange";
 import type { Cost, Fund, FundEntry, Stay, Trip } from "../plan";
+import { outstandingOf, ownShareOf } from "../trips/cost-figures";
 import type { TripFigures } from "../trips/trip-figures";
 import { hasHappened } from "./fund-today";
+import { savingDaysIn } from "./saving-days";
 
 interface Dated {
   /** Unique in the ledger, and steady from one projection to the next. */
@@ -44,45 +46,48 @@ export interface BudgetMovement extends Dated {
 export type TripMovement = ShareMovement | BudgetMovement;
 export type Movement = SavingMovement | OneOffMovement | TripMovement;
 
-/** All else that is still to move, in the order that it takes within a day: in, then out. */
-export function plannedMovements(fund: Fund, trips: readonly TripFigures[], today: Day) {
-  const moneyIn: Movement[] = [];
-  const overdue: ShareMovement[] = [];
-  const moneyOut: Movement[] = [];
-  const budgets: Movement[] = [];
-
-  for (const { trip, unpaid, stays } of trips) {
-    for (const { cost, outstanding, atHome } of unpaid) {
-      const isOverdue = cost.due < today;
-      (isOverdue ? overdue : moneyOut).push({
-        kind: "share",
-        id: cost.id,
-        date: isOverdue ? today : cost.due,
-        amount: less(0, atHome),
-        trip,
-        cost,
-        outstanding,
-        overdue: isOverdue,
-      });
-    }
-    for (const { stay, rest, ownRest } of stays) {
-      // A balance from the stay's last day on already shows what was really spent there.
-      if (ownRest === 0 || fund.openingDate >= stay.end) continue;
-      const date = laterOf(stay.start, today);
-      const amount = less(0, ownRest);
-      budgets.push({ kind: "budget", id: stay.id, date, amount, trip, stay, rest });
-    }
+/** What a trip still takes from the fund: unpaid shares by due date, then budgets. */
+export function tripMovements(
+  { trip, stays }: TripFigures,
+  { openingDate }: Fund,
+  today: Day,
+  { toHome }: Exchange,
+) {
+  const movements: TripMovement[] = [];
+  for (const cost of trip.costs) {
+    const share = ownShareOf(trip, cost);
+    const outstanding = share ? outstandingOf(share) : 0;
+    if (outstanding === 0) continue;
+    const overdue = cost.due < today;
+    const date = overdue ? today : cost.due;
+    const amount = toHome(-outstanding, cost.currency);
+    movements.push({ kind: "share", id: cost.id, date, amount, trip, cost, outstanding, overdue });
   }
-
-  for (const entry of fund.entries) {
-    if (hasHappened(entry, today)) continue;
-    const { id, date, amount } = entry;
-    (amount > 0 ? moneyIn : moneyOut).push({ kind: "one-off", id, date, amount, entry });
+  for (const { stay, rest, ownRest } of stays) {
+    // A balance from the stay's last day on already shows what was really spent there.
+    if (ownRest === 0 || openingDate >= stay.end) continue;
+    const date = laterOf(stay.start, today);
+    const amount = less(0, ownRest);
+    movements.push({ kind: "budget", id: stay.id, date, amount, trip, stay, rest });
   }
-
-  overdue.sort((a, b) => compareDays(a.cost.due, b.cost.due));
-  return moneyIn.concat(overdue, moneyOut, budgets);
+  return movements;
 }
+
+export const oneOffMovements = ({ entries }: Fund, today: Day) =>
+  entries
+    .filter((entry) => !hasHappened(entry, today))
+    .map((entry): Movement => {
+      const { id, date, amount } = entry;
+      return { kind: "one-off", id, date, amount, entry };
+    });
+
+export const savingMovements = (fund: Fund, today: Day, until: Day) =>
+  savingDaysIn(laterOf(today, fund.savingAfter), until, fund.savingDay).map((date): Movement => ({
+    kind: "saving",
+    id: date,
+    date,
+    amount: fund.monthlySaving,
+  }));
 
 /** Whichever takes more money out, the first of equals. */
 export const largerOutgoing = <Kind extends Movement>(first: Kind | null, second: Kind) =>

@@ -3,8 +3,8 @@ import type { Minor } from "../money/currency";
 import type { Converted } from "../money/exchange";
 import type { Trip } from "../plan";
 import type { FundLines, FundStep } from "./lines";
-import type { TripMovement } from "./movements";
-import type { Draw, TripDraws } from "./schedule";
+import { largerOutgoing, type TripMovement } from "./movements";
+import type { TripDraws } from "./schedule";
 
 /** The projection is below zero on the day that the trip is judged. */
 export interface Shortfall {
@@ -38,25 +38,38 @@ export interface TripFunding {
   verdict: TripVerdict;
 }
 
-function tripVerdict(trip: Trip, judged: FundStep, draws: Draw[], lines: FundLines): TripVerdict {
+/** Where the costs alone fit, it is a budget that opens the gap, however small it is. */
+function causeOfGap({ date, balance }: FundStep, draws: readonly TripMovement[]) {
+  const thatDay = draws.filter((draw) => draw.date === date);
+  const budgets = thatDay.filter((draw) => draw.kind === "budget");
+  const costsFit = balance !== null && balance >= 0;
+  return (costsFit && budgets.length > 0 ? budgets : thatDay).reduce(largerOutgoing);
+}
+
+function tripVerdict(
+  trip: Trip,
+  judged: FundStep,
+  draws: TripMovement[],
+  lines: FundLines,
+): TripVerdict {
   if (judged.balance === null) return { kind: "waiting" };
   if (judged.balance < 0) {
     const { date, backAboveZero } = judged;
     return { kind: "short", trip, amount: -judged.balance, date, backAboveZero };
   }
 
-  let verdict: TripVerdict = { kind: "covered" };
+  let worst = judged;
   let lowest = 0;
-  for (const { date, largest, largestBudget } of draws) {
-    const { balance, withBudgets } = lines.on(date);
-    if (balance === null || withBudgets === null) return { kind: "waiting" };
-    if (withBudgets >= lowest) continue;
-    lowest = withBudgets;
-    // Where the costs alone fit, it is the budget that opens the gap, however small it is.
-    const cause = balance >= 0 && largestBudget ? largestBudget : largest;
-    verdict = { kind: "gap", trip, amount: -lowest, date, cause };
+  for (const { date } of draws) {
+    const step = lines.on(date);
+    if (step.withBudgets === null) return { kind: "waiting" };
+    if (step.withBudgets < lowest || (step.withBudgets === lowest && date < worst.date)) {
+      worst = step;
+      lowest = step.withBudgets;
+    }
   }
-  return verdict;
+  if (lowest === 0) return { kind: "covered" };
+  return { kind: "gap", trip, amount: -lowest, date: worst.date, cause: causeOfGap(worst, draws) };
 }
 
 export function judgeTrip({ trip, judgedOn, draws }: TripDraws, lines: FundLines): TripFunding {

@@ -2,8 +2,9 @@ import type { Day } from "../dates/day";
 import type { Minor } from "../money/currency";
 import { plus } from "../money/exchange";
 import { forecastFund, type FundForecast } from "./forecast";
+import { quietDay } from "./fund-days";
 import { savingDaysIn } from "./saving-days";
-import { fundDay, type FundSchedule } from "./schedule";
+import type { FundSchedule } from "./schedule";
 
 export interface Trial {
   /** Like a real change, it applies from the next saving day on. */
@@ -18,10 +19,10 @@ function withOneOff(schedule: FundSchedule, date: Day, amount: Minor): FundSched
   // The schedule ends with the plan, so a later one-off needs the savings up to its day.
   const laterSavings = savingDaysIn(schedule.days.at(-1)!.date, date, schedule.savingDay);
   const days = schedule.days.concat(
-    laterSavings.map((saving) => ({ ...fundDay(saving), isSavingDay: true })),
+    laterSavings.map((saving) => ({ ...quietDay(saving), isSavingDay: true })),
   );
 
-  const day = days.find((other) => other.date === date) ?? fundDay(date);
+  const day = days.find((other) => other.date === date) ?? quietDay(date);
   const before = days.filter((other) => other.date < date);
   const after = days.filter((other) => other.date > date);
   const changed = { ...day, entered: plus(day.entered, amount) };

@@ -9,9 +9,13 @@ export const exactDays = (days: number) => Math.round(days * 1e6) / 1e6 + 0;
 const monthsElapsed = (day: Day, yearStartMonth: number) =>
   (monthNumber(day) - (yearStartMonth - 1)) % 12;
 
+/** The month number with which the leave year of `day` opens. */
+export const openingMonth = (day: Day, yearStartMonth: number) =>
+  monthNumber(day) - monthsElapsed(day, yearStartMonth);
+
 /** The first day of the leave year that `day` is in, or of one some years from it. */
 export const leaveYearStart = (day: Day, yearStartMonth: number, yearsOn = 0): Day =>
-  dayInMonth(monthNumber(day) - monthsElapsed(day, yearStartMonth) + yearsOn * 12, 1);
+  dayInMonth(openingMonth(day, yearStartMonth) + yearsOn * 12, 1);
 
 export const leaveYearSpan = (day: Day, yearStartMonth: number): DaySpan => ({
   start: leaveYearStart(day, yearStartMonth),

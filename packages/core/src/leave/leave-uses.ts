@@ -31,25 +31,25 @@ export type LeaveUse = TripLeave | OtherLeave;
 export const leaveDaysOf = ({ trip, start, end }: DatedTrip) =>
   trip.leaveDays ?? weekdaysIn(start, end);
 
+const part = (trip: Trip, date: Day, end: Day, taken: number): TripLeave => ({
+  kind: "trip",
+  id: trip.id,
+  date,
+  days: exactDays(-taken),
+  trip,
+  end,
+});
+
 /** Shares `days` between leave years by weekdays, rounding the earlier part to a half day. */
 function tripParts({ trip, start, end }: DatedTrip, days: number, startMonth: number): TripLeave[] {
-  const part = (until: Day, taken: number): TripLeave => ({
-    kind: "trip",
-    id: trip.id,
-    date: start,
-    days: exactDays(-taken),
-    trip,
-    end: until,
-  });
-
   const newYear = leaveYearStart(start, startMonth, 1);
-  if (end < newYear || weekdaysIn(newYear, end) === 0) return [part(end, days)];
+  if (end < newYear || weekdaysIn(newYear, end) === 0) return [part(trip, start, end, days)];
 
   const yearEnd = shiftDays(newYear, -1);
   const halves = exactDays((2 * days * weekdaysIn(start, yearEnd)) / weekdaysIn(start, end));
   const earlier = Math.min(days, Math.round(halves) / 2);
   const later = tripParts({ trip, start: newYear, end }, days - earlier, startMonth);
-  return [part(yearEnd, earlier), ...later];
+  return [part(trip, start, yearEnd, earlier), ...later];
 }
 
 /** In date order. On one day, leave gained comes first and trips come last. */

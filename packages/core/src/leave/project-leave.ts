@@ -1,7 +1,8 @@
-import type { Day } from "../dates/day";
+import { dayInMonth, type Day } from "../dates/day";
 import { groupedBy } from "../group-by";
 import type { Leave } from "../plan";
-import { accrualAfter, earnedBy, exactDays, leaveYearSpan, leaveYearStart } from "./accrual";
+import { remembered } from "../remembered";
+import { accrualAfter, earnedBy, exactDays, leaveYearSpan, openingMonth } from "./accrual";
 import type { Accrual } from "./accrual";
 import { leaveUses, type DatedTrip } from "./leave-uses";
 import { sumOfDays, tallyLeaveYear, type LeaveLine, type LeaveYear } from "./leave-year";
@@ -19,37 +20,31 @@ export interface LeaveOutlook {
 }
 
 export function projectLeave(leave: Leave, trips: readonly DatedTrip[], today: Day): LeaveOutlook {
-  const startOf = (day: Day, yearsOn = 0) => leaveYearStart(day, leave.yearStartMonth, yearsOn);
-  const usesByYear = groupedBy(leaveUses(leave, trips), (use) => startOf(use.date));
-  const firstYear = startOf(leave.carriedInto);
-  const years = new Map<Day, LeaveYear>();
+  const openingOf = (day: Day) => openingMonth(day, leave.yearStartMonth);
+  const usesByYear = groupedBy(leaveUses(leave, trips), (use) => openingOf(use.date));
+  const firstYear = openingOf(leave.carriedInto);
 
-  function carriedInto(start: Day) {
-    if (start > firstYear) return yearOn(startOf(start, -1)).carriedOut;
-    return start === firstYear ? leave.carriedOver : 0;
+  function carriedInto(opening: number): number {
+    if (opening > firstYear) return yearFrom(opening - 12).carriedOut;
+    return opening === firstYear ? leave.carriedOver : 0;
   }
 
-  function yearOn(day: Day): LeaveYear {
-    const start = startOf(day);
-    let year = years.get(start);
-    if (!year) {
-      const span = leaveYearSpan(start, leave.yearStartMonth);
-      year = tallyLeaveYear(span, usesByYear.get(start) ?? [], carriedInto(start), leave, today);
-      years.set(start, year);
-    }
-    return year;
-  }
+  const yearFrom = remembered((opening: number) => {
+    const span = leaveYearSpan(dayInMonth(opening, 1), leave.yearStartMonth);
+    return tallyLeaveYear(span, usesByYear.get(opening) ?? [], carriedInto(opening), leave, today);
+  });
+  const yearOn = (day: Day) => yearFrom(openingOf(day));
 
   const thisYear = yearOn(today);
   const soFar = sumOfDays(thisYear.lines, (use) => use.date <= today);
-  const lines = [...usesByYear.keys()].flatMap((start) => yearOn(start).lines);
+  const lines = [...usesByYear.keys()].flatMap((opening) => yearFrom(opening).lines);
   const linesById = groupedBy(lines, (line) => line.id);
   return {
     availableToday: exactDays(thisYear.carriedIn + earnedBy(today, leave) + soFar),
     nextAccrual: accrualAfter(today, leave),
     thisYear,
     yearOn,
-    yearAhead: (count) => yearOn(startOf(today, count)),
+    yearAhead: (years) => yearFrom(openingOf(today) + years * 12),
     linesOfTrip: (tripId) => linesById.get(tripId) ?? [],
   };
 }

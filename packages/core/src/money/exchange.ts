@@ -1,6 +1,8 @@
 import type { RateSnapshot } from "../plan";
-import { minorPerUnit, type CurrencyCode, type Minor } from "./currency";
-import { dividedBy, rounded, times, wholeFraction, type Fraction } from "./fraction";
+import { remembered } from "../remembered";
+import type { CurrencyCode, Minor } from "./currency";
+import { times, type Fraction } from "./fraction";
+import { atRate, rateBetween } from "./rate";
 
 /** An amount in the home currency, or null while it waits for an exchange rate. */
 export type Converted = Minor | null;
@@ -15,34 +17,23 @@ export interface Exchange {
   unrounded(amount: Fraction, from: CurrencyCode, to?: CurrencyCode): Fraction | null;
 }
 
-const DECIMAL = /^(\d+)(?:\.(\d+))?$/;
-
-function minorPerDollar(currency: CurrencyCode, rates: RateSnapshot | null): Fraction | null {
-  const [, whole = "0", fraction = ""] = DECIMAL.exec(rates?.perDollar[currency] ?? "") ?? [];
-  const over = BigInt(whole + fraction) * BigInt(minorPerUnit(currency));
-  return over > 0n ? { over, under: BigInt(`1${"0".repeat(fraction.length)}`) } : null;
-}
-
-/** For many conversions: each rate's text is read once. */
+/** For many conversions: each rate is worked out once. */
 export function exchangeInto(home: CurrencyCode, rates: RateSnapshot | null): Exchange {
-  const read = new Map<CurrencyCode, Fraction | null>();
+  const ratesTo = remembered((to: CurrencyCode) =>
+    remembered((from: CurrencyCode) => rateBetween(from, to, rates)),
+  );
+  const homeRate = ratesTo(home);
 
-  function perDollar(currency: CurrencyCode) {
-    if (!read.has(currency)) read.set(currency, minorPerDollar(currency, rates));
-    return read.get(currency);
+  function toHome(amount: Minor, from: CurrencyCode) {
+    if (from === home || amount === 0) return amount;
+    const rate = homeRate(from);
+    return rate && atRate(amount, rate);
   }
 
   function unrounded(amount: Fraction, from: CurrencyCode, to = home) {
     if (from === to) return amount;
-    const source = perDollar(from);
-    const target = perDollar(to);
-    return source && target ? dividedBy(times(amount, target), source) : null;
-  }
-
-  function toHome(amount: Minor, from: CurrencyCode) {
-    if (from === home || amount === 0) return amount;
-    const exact = unrounded(wholeFraction(amount), from);
-    return exact && rounded(exact);
+    const rate = ratesTo(to)(from);
+    return rate && times(amount, rate);
   }
 
   return { toHome, unrounded };

@@ -25,13 +25,16 @@ export const sumOfCosts = (costs: readonly Cost[], { toHome }: Exchange) =>
 
 /** Unrounded and in the stay's currency, so that costs in that currency need no rate. */
 function budgetLeft(stay: Stay, linked: readonly Cost[], exchange: Exchange) {
-  const spent = new Map<CurrencyCode, Minor>();
-  for (const { amount, currency } of linked)
-    spent.set(currency, amount + (spent.get(currency) ?? 0));
+  let sameCurrency = 0;
+  const others = new Map<CurrencyCode, Minor>();
+  for (const { amount, currency } of linked) {
+    if (currency === stay.currency) sameCurrency += amount;
+    else others.set(currency, amount + (others.get(currency) ?? 0));
+  }
 
-  let left = wholeFraction(stay.budget);
+  let left = wholeFraction(stay.budget - sameCurrency);
   let rateMissing = false;
-  for (const [currency, amount] of spent) {
+  for (const [currency, amount] of others) {
     const worth = exchange.unrounded(wholeFraction(amount), currency, stay.currency);
     if (worth) left = minus(left, worth);
     else rateMissing = true;

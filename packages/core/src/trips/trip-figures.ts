@@ -1,9 +1,8 @@
 import { daysBetween, type Day, type DaySpan } from "../dates/day";
 import { groupedBy } from "../group-by";
-import type { Minor } from "../money/currency";
 import { plus, type Converted, type Exchange } from "../money/exchange";
-import type { Cost, Trip } from "../plan";
-import { outstandingOf, ownShareOf } from "./cost-figures";
+import type { Trip } from "../plan";
+import { ownShareOf } from "./cost-figures";
 import { stayFigures, sumOfCosts, type StayFigures } from "./stay-figures";
 import { spanOf, statusOn, type TripPhase } from "./trip-dates";
 
@@ -17,14 +16,6 @@ export interface TripFigures extends DaySpan {
   /** The sum of the user's shares, paid or not. */
   share: Converted;
   stays: StayFigures[];
-  unpaid: UnpaidShare[];
-}
-
-export interface UnpaidShare {
-  cost: Cost;
-  /** In the cost's currency. */
-  outstanding: Minor;
-  atHome: Converted;
 }
 
 export function tripFigures(trip: Trip, today: Day, exchange: Exchange): TripFigures {
@@ -34,23 +25,13 @@ export function tripFigures(trip: Trip, today: Day, exchange: Exchange): TripFig
   );
   const unlinked = sumOfCosts(costsByStay.get(null) ?? [], exchange);
   const total = stays.reduce((sum, stay) => plus(sum, stay.total), unlinked);
-
-  let share: Converted = 0;
-  const unpaid: UnpaidShare[] = [];
-  for (const cost of trip.costs) {
-    const own = ownShareOf(trip, cost);
-    if (!own) continue;
-    const whole = exchange.toHome(own.amount, cost.currency);
-    share = plus(share, whole);
-
-    const outstanding = outstandingOf(own);
-    if (outstanding === 0) continue;
-    const atHome = own.paid === 0 ? whole : exchange.toHome(outstanding, cost.currency);
-    unpaid.push({ cost, outstanding, atHome });
-  }
+  const share = trip.costs.reduce<Converted>(
+    (sum, cost) => plus(sum, exchange.toHome(ownShareOf(trip, cost)?.amount ?? 0, cost.currency)),
+    0,
+  );
 
   const { start, end } = spanOf(trip.stays);
   const status = statusOn({ start, end }, today);
   const daysAway = daysBetween(today, start);
-  return { trip, start, end, status, daysAway, total, share, stays, unpaid };
+  return { trip, start, end, status, daysAway, total, share, stays };
 }
