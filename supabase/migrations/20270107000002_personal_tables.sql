@@ -32,7 +32,8 @@ create table public.leave_plans (
   carried_into date not null check (private.refuse_if(
     carried_into not between '1999-01-01' and '2099-12-31', 'date_limit'
   )),
-  carry_limit numeric check (private.check_range(carry_limit, 0, 36600, 'carry_limit'))
+  -- Null carries everything.
+  carry_limit numeric default 0 check (private.check_range(carry_limit, 0, 36600, 'carry_limit'))
 );
 
 create table public.leave_entries (

@@ -56,6 +56,8 @@ begin
   update public.cost_shares s
   set paid = still_paid, paid_date = case when still_paid > 0 then s.paid_date end
   where s.cost_id = cost_id and s.seat = seat and s.paid > still_paid;
+  -- Clears a share that was kept only for its payment.
+  perform private.divide_costs(private.trip_of_cost(cost_id), array[cost_id]);
 end $$;
 
 -- The share stays paid and the fund gets the payment back. By cost it is only the latest tick's

@@ -31,9 +31,11 @@ export async function invoke({ client }: Caller, name: string, body = {}, header
 }
 
 /** By default: GBP, 1,000 in the fund, 200 saved on the 1st, and 25 days of leave from January. */
-export async function newPlanner(options: Partial<Args<"start_plan">> = {}): Promise<Planner> {
+export async function onboard(
+  account: Account,
+  options: Partial<Args<"start_plan">> = {},
+): Promise<Planner> {
   const { name = "Planner", today = TODAY } = options;
-  const account = await newAccount();
   await call(account, "start_plan", {
     currency: "GBP",
     opening_balance: 1000_00,
@@ -50,6 +52,9 @@ export async function newPlanner(options: Partial<Args<"start_plan">> = {}): Pro
   });
   return { ...account, today };
 }
+
+export const newPlanner = async (options?: Partial<Args<"start_plan">>) =>
+  onboard(await newAccount(), options);
 
 export const planOf = (user: Planner): Promise<Plan> =>
   call(user, "get_plan", { today: user.today });
