@@ -1,4 +1,6 @@
+import { readFile } from "node:fs/promises";
 import { execa, execaSync } from "execa";
+import { parse, type TomlTable } from "smol-toml";
 import which from "which";
 import { run, UsageError } from "./command";
 
@@ -16,6 +18,10 @@ const missing = `There is no "supabase" command on PATH.
 Install the Supabase CLI and Docker: https://supabase.com/docs/guides/local-development
 Or, to run the app on a hosted project, set EXPO_PUBLIC_SUPABASE_URL and
 EXPO_PUBLIC_SUPABASE_ANON_KEY in the environment or in .env (see .env.example).`;
+
+export async function readSupabaseConfig() {
+  return parse(await readFile("supabase/config.toml", "utf8")) as Record<string, TomlTable>;
+}
 
 /**
  * The `supabase` command for the project in `workdir`. The official CLI runs in Docker and reads

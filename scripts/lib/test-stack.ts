@@ -1,8 +1,8 @@
-import { cp, mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import { cp, mkdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { parse, stringify, type TomlTable } from "smol-toml";
+import { stringify } from "smol-toml";
 import { installChromiumIfMissing } from "./chromium";
-import { supabaseCli } from "./supabase-cli";
+import { readSupabaseConfig, supabaseCli } from "./supabase-cli";
 import { exportWeb, serveWeb } from "./web";
 
 const base = Number(process.env.LEEWAY_TEST_PORT || 54400);
@@ -19,7 +19,7 @@ const workdir = path.resolve(`.local/test-${base}`);
 
 /** The project's config with ports of its own, no seed, and room for many sign-ups a minute. */
 async function testConfig() {
-  const config = parse(await readFile("supabase/config.toml", "utf8")) as Record<string, TomlTable>;
+  const config = await readSupabaseConfig();
   const limits = ["email_sent", "sign_in_sign_ups", "token_refresh", "token_verifications"];
   return stringify({
     ...config,
