@@ -1,0 +1,1 @@
+export { LeaveDaysSheet as default } from "@/features/balances/leave/leave-days-sheet";

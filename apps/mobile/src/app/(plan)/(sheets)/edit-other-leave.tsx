@@ -1,0 +1,1 @@
+export { OtherLeaveSheet as default } from "@/features/balances/leave/other-leave-sheet";

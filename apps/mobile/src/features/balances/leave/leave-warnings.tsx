@@ -1,0 +1,52 @@
+import { type LeaveYear, shiftDays } from "@leeway/core";
+import Hourglass from "lucide-react-native/icons/hourglass";
+
+import { dateText } from "@/i18n/dates";
+import { daysText, numberText } from "@/i18n/numbers";
+import { t } from "@/i18n/translate";
+import { useToday } from "@/store/hooks";
+import { Notice } from "@/ui/notice";
+
+import { lastDayText, nameOfLine } from "./leave-words";
+
+export function LeaveWarnings({ year }: { year: LeaveYear }) {
+  const today = useToday();
+  const { overbooked, lost, carriedOut, free } = year;
+  const [tooEarly, ...others] = year.notEarned;
+  return (
+    <>
+      {overbooked > 0 && (
+        <Notice
+          tone="caution"
+          title={t("leave.warnings.overbooked", { days: daysText(overbooked) })}
+          message={t("leave.warnings.overbookedWhy", { date: dateText(shiftDays(year.end, 1)) })}
+        />
+      )}
+      {tooEarly && (
+        <Notice
+          tone="caution"
+          title={t("leave.warnings.notEarned", {
+            name: nameOfLine(tooEarly),
+            days: daysText(-tooEarly.left),
+          })}
+          message={t("leave.warnings.notEarnedWhy", {
+            date: dateText(tooEarly.date, today),
+            others: others.length,
+          })}
+        />
+      )}
+      {lost > 0 && (
+        <Notice
+          tone="caution"
+          glyph={Hourglass}
+          title={t("leave.warnings.lost", { days: daysText(lost), date: lastDayText(year) })}
+          message={t(`leave.warnings.${carriedOut > 0 ? "lostAboveLimit" : "lostAll"}`, {
+            count: carriedOut,
+            carried: numberText(carriedOut),
+            free: numberText(free),
+          })}
+        />
+      )}
+    </>
+  );
+}
