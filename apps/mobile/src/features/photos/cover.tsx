@@ -3,6 +3,7 @@ import { Image, type ImageStyle } from "expo-image";
 import { useState } from "react";
 import type { StyleProp } from "react-native";
 
+import { photoAddress } from "@/data/photos";
 import { useOffline } from "@/store/hooks";
 import { useColors } from "@/ui/theme";
 import { RADIUS } from "@/ui/tokens";
@@ -15,7 +16,7 @@ export function Cover({ trip, style }: { trip: TripCover; style: StyleProp<Image
   // The connection is part of an attempt, so the photo is tried again when it returns.
   const attempt = `${trip.photoUrl} ${useOffline()}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
-  const uri = failedAttempt === attempt ? null : trip.photoUrl;
+  const uri = failedAttempt !== attempt && trip.photoUrl && photoAddress(trip.id, trip.photoUrl);
   return (
     <Image
       alt=""

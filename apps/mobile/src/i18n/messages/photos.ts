@@ -1,1 +1,34 @@
-export const photos = {} as const;
+export const photos = {
+  photo: "Photo",
+  change: "Change photo",
+  changeFor: "Change photo of {title}",
+  title: "Trip photo",
+  library: "Choose from your library",
+  privacy: "Members and friends see this photo. Its location data is removed.",
+  builtIn: "Built-in photos",
+  unfinished: "Couldn’t finish changing the photo",
+  offline: "You’re offline. You can change the photo once you’re back online.",
+  denied: {
+    title: "Leeway can’t open your photos",
+    message: "Allow access in your phone’s settings, or choose a built-in photo.",
+    action: "Open settings",
+  },
+  unreadable: {
+    title: "That file can’t be read as a photo",
+    message: "Choose another, such as a JPEG or PNG.",
+  },
+  stock: {
+    "alpine-lake": "Alpine lake",
+    "city-skyline": "City skyline",
+    "city-sunset": "City at sunset",
+    "desert-dunes": "Desert dunes",
+    "forest-waterfall": "Forest waterfall",
+    "lagoon-jetty": "Jetty on a lagoon",
+    "mountain-trail": "Mountain trail",
+    "red-canyon": "Red canyon",
+    "roman-colosseum": "The Colosseum",
+    "ski-slope": "Ski slope",
+    "tea-hills": "Tea hills",
+    "tropical-beach": "Tropical beach",
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { PhotoSheet as default } from "@/features/photos/photo-sheet";
