@@ -1,1 +1,62 @@
-export const settings = { name: "Name" } as const;
+export const settings = {
+  title: "Settings",
+  account: "Account",
+  name: "Name",
+  balance: "Balance",
+  updated: "Updated {date}",
+  onSavingDay: "On the {day}",
+  allowance: "Allowance",
+  perMonth: "{days} a month",
+  carryOver: "Carry-over",
+  carriedIn: "{days} into this year",
+  signOut: {
+    title: "Sign out?",
+    message: "Your plan is removed from this device. It stays in your account.",
+    offline:
+      "Your plan is removed from this device. You’re offline, so you can’t sign back in until you reconnect.",
+  },
+  saving: {
+    title: "Saving",
+    fromToday: "A change counts from today on. What you have saved so far stays as it is.",
+  },
+  currency: {
+    hint: "Costs and budgets keep their own currencies.",
+    was: "was {amount}",
+    convert: "Convert to {currency}",
+    rate: "At the rates of {date}. Payments and one-offs are converted too.",
+    noRates: "Your fund can be converted once they have arrived.",
+  },
+  leave: {
+    carriedInto: "Carried into the year from {date}",
+    newYear: "Your leave year becomes {dates}. How many days were carried into it?",
+    limit: "Unused days that carry over",
+    none: "None",
+    some: "Some",
+    all: "All",
+    limitDays: "Carry-over limit",
+    upTo: "Up to {days}",
+  },
+  password: {
+    new: "New password",
+    hint: "You can still sign in with a code from your email.",
+    again: "New password again",
+    differs: "The two passwords are not the same.",
+    saved: "Password saved",
+  },
+  deletion: {
+    title: "Delete account",
+    warning: "This can’t be undone",
+    erased: "Your fund, leave, friendships and the sign-in for {email} are erased.",
+    deleted:
+      "{count, plural, one {1 trip is deleted, with its} other {{number} trips are deleted, with their}} costs and photos",
+    passedOn: "{count, plural, one {1 trip gets} other {{number} trips get}} a new owner",
+    passedTo: "{title} goes to {name}",
+    left: "You leave {count, plural, one {1 trip} other {{number} trips}}",
+    more: "{named} and {number} more",
+    shares:
+      "On shared trips, what you paid stays under “Former member”, and the others take on what you haven’t.",
+    confirm: "Delete my account",
+    question: "Delete your account for good?",
+    keep: "Keep my account",
+  },
+} as const;

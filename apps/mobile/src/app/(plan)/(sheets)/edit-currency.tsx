@@ -1,0 +1,1 @@
+export { HomeCurrencySheet as default } from "@/features/settings/currency-sheet";

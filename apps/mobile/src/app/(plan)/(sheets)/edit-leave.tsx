@@ -1,0 +1,1 @@
+export { LeavePlanSheet as default } from "@/features/settings/leave-plan-sheet";

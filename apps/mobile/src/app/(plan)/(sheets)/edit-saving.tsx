@@ -1,0 +1,1 @@
+export { SavingSheet as default } from "@/features/settings/saving-sheet";

@@ -1,0 +1,59 @@
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+
+import { eraseAccount } from "@/data/account";
+import type { Failure } from "@/data/failure";
+import { SaveFailure } from "@/features/forms/save-failure";
+import { useWrite } from "@/features/forms/use-write";
+import { goBack } from "@/features/shell/go-back";
+import { Sheet } from "@/features/shell/sheet";
+import { t } from "@/i18n/translate";
+import { ask } from "@/platform/ask";
+import { useAppDispatch, useOffline, usePlan } from "@/store/hooks";
+import { signOut } from "@/store/session";
+import { Button } from "@/ui/button";
+import { Column } from "@/ui/layout";
+import { Notice } from "@/ui/notice";
+
+import { TripFates } from "./trip-fates";
+
+export function DeleteAccountSheet() {
+  const dispatch = useAppDispatch();
+  const { email } = usePlan().profile;
+  const offline = useOffline();
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const { run, busy } = useWrite(setFailure);
+
+  async function erase() {
+    const sure = await ask({
+      title: t("settings.deletion.question"),
+      choices: [{ label: t("common.delete"), answer: true, destructive: true }],
+    });
+    if (!sure) return;
+    setFailure(null);
+    await run(() => eraseAccount().then(() => dispatch(signOut())));
+  }
+
+  return (
+    <Sheet title={t("settings.deletion.title")}>
+      <Notice
+        tone="danger"
+        title={t("settings.deletion.warning")}
+        message={t("settings.deletion.erased", { email })}
+      />
+      <TripFates />
+      <SaveFailure failure={failure} />
+      <Column gap="sm">
+        <Button
+          kind="danger"
+          glyph={Trash}
+          label={t("settings.deletion.confirm")}
+          busy={busy}
+          disabled={busy || offline}
+          onPress={erase}
+        />
+        <Button label={t("settings.deletion.keep")} disabled={busy} onPress={goBack} />
+      </Column>
+    </Sheet>
+  );
+}
