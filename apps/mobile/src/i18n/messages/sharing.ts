@@ -1,1 +1,74 @@
-export const sharing = {} as const;
+export const sharing = {
+  members: "Members",
+  you: "{name} (you)",
+  owner: "Owns this trip",
+  invite: {
+    withCode: "Invite with code",
+    title: "Invite to {title}",
+    gone: "Invite",
+    explain:
+      "Anyone with the code or link can join, and then sees the trip’s stays and costs. They start with their inviter’s leave days for it.",
+    code: "Code",
+    copyCode: "Copy code",
+    codeCopied: "Code copied",
+    share: "Share invite",
+    message:
+      "Come along to “{title}”. Join the trip in Leeway:\n{link}\n\nOr tap Join in the app and enter the code {code}",
+    off: "Invites are off",
+    offExplain: "Nobody can join with the code or a link. Everyone who has joined stays.",
+    offForMember: "The owner has switched invites off.",
+    switchOff: "Switch off",
+    switchOn: "Switch invites on",
+  },
+  link: {
+    label: "Link",
+    copy: "Copy link",
+    copied: "Link copied",
+    copyFailed: "That couldn’t be copied. Select it and copy it yourself.",
+  },
+  replace: {
+    action: "New code",
+    title: "Make a new code?",
+    message:
+      "{code} and every link shared so far will stop working. Everyone who has joined stays.",
+    confirm: "Replace the code",
+  },
+  leave: {
+    action: "Leave trip",
+    title: "Leave {title}?",
+    message:
+      "{passesOn, select, true {{heir} becomes the owner. } other {}}What you haven’t paid is split among the others. What you have paid stays on the trip, and out of your fund.",
+    alone:
+      "You are its only member, so the trip is deleted with its stays, costs and photo. What you have paid stays out of your fund.",
+    confirmAlone: "Leave and delete",
+    done: "You left {title}",
+  },
+  remove: {
+    action: "Remove",
+    label: "Remove {name}",
+    title: "Remove {name} from {title}?",
+    message:
+      "What they haven’t paid is split among the others, and what they have paid stays under “Former member”. The invite code is replaced, so its links stop working.",
+    done: "{name} was removed",
+  },
+  enter: {
+    title: "Join a trip",
+    label: "Code or link",
+    hint: "Anyone on the trip can send you its 8-character code, or a link to paste here.",
+    next: "Continue",
+    empty: "Enter the trip’s code, or paste its link.",
+    unrecognised: "A code has 8 letters and digits. Check it, or paste the whole link.",
+    "broken-link": "Part of this link is missing. Copy all of it, or ask for it again.",
+  },
+  join: {
+    title: "You’re invited",
+    costs: "Your share of its costs counts in your fund, in your own currency.",
+    leave: "You start with your inviter’s leave days, and can change them.",
+    privacy: "Members see your name and shares, never your fund or leave balance.",
+    confirm: "Join trip",
+    done: "You joined {title}",
+    notFound: "It may have been replaced or switched off. Ask someone on the trip for a new one.",
+    another: "Enter another code",
+  },
+  notNow: "Not now",
+} as const;
