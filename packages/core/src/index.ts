@@ -21,6 +21,7 @@ export * from "./fund/try-amounts";
 export * from "./group-by";
 export * from "./input/parse-amount";
 export * from "./input/parse-days";
+export * from "./input/parse-invitation";
 export type { Parsed } from "./input/typed-number";
 export {
   accrualMismatch,
@@ -39,5 +40,6 @@ export type * from "./plan";
 export * from "./project-plan";
 export * from "./trips/cost-figures";
 export * from "./trips/cover-index";
+export * from "./trips/friend-trips";
 export type { StayFigures } from "./trips/stay-figures";
 export * from "./trips/trip-dates";

@@ -1,13 +1,9 @@
 import type { Member, Trip } from "@leeway/core";
 
 import { leaveTrip, removeMember } from "@/data/sharing";
-import { useWrite } from "@/features/forms/use-write";
 import { goBack } from "@/features/shell/go-back";
 import { t } from "@/i18n/translate";
-import { ask } from "@/platform/ask";
-import { useOffline } from "@/store/hooks";
 import { Avatar } from "@/ui/avatar";
-import { Button } from "@/ui/button";
 import { Column } from "@/ui/layout";
 import { ListRow } from "@/ui/list-row";
 import { SectionHeading } from "@/ui/section-heading";
@@ -16,15 +12,10 @@ import { showSnack } from "@/ui/snackbar";
 import { askToLeave } from "./ask-to-leave";
 import { InviteButton } from "./invite-button";
 import { ownsTrip } from "./owns-trip";
+import { RemoveButton } from "./remove-button";
+import { WriteButton } from "./write-button";
 
 export function MembersSection({ trip, readOnly }: { trip: Trip; readOnly: boolean }) {
-  const owner = ownsTrip(trip);
-  const controlFor = (member: Member) =>
-    member.seat === trip.seat ? (
-      <LeaveButton trip={trip} />
-    ) : (
-      owner && <RemoveButton trip={trip} member={member} />
-    );
   return (
     <Column>
       <SectionHeading title={t("sharing.members")} />
@@ -34,61 +25,38 @@ export function MembersSection({ trip, readOnly }: { trip: Trip; readOnly: boole
           leading={<Avatar name={member.name} hue={member.seat} />}
           title={member.seat === trip.seat ? t("sharing.you", { name: member.name }) : member.name}
           detail={member.role === "owner" ? t("sharing.owner") : undefined}
-          trailing={!readOnly && controlFor(member)}
+          trailing={!readOnly && <WayOut trip={trip} member={member} />}
         />
       ))}
-      {!readOnly && (owner || trip.inviteActive) && <InviteButton trip={trip} />}
+      {!readOnly && (ownsTrip(trip) || trip.inviteActive) && <InviteButton trip={trip} />}
     </Column>
   );
 }
 
-function LeaveButton({ trip }: { trip: Trip }) {
-  const offline = useOffline();
-  const { run, busy } = useWrite();
-  async function leave() {
-    if (!(await askToLeave(trip))) return;
-    await run(
-      () => leaveTrip(trip),
-      () => {
-        goBack();
-        showSnack(t("sharing.leave.done", { title: trip.title }));
-      },
+/** Anyone may leave, and the owner may remove the others. */
+function WayOut({ trip, member: { name, seat } }: { trip: Trip; member: Member }) {
+  const { title } = trip;
+  if (seat === trip.seat) {
+    return (
+      <WriteButton
+        kind="link"
+        label={t("sharing.leave.action")}
+        askFirst={() => askToLeave(trip)}
+        request={() => leaveTrip(trip)}
+        onDone={() => {
+          goBack();
+          showSnack(t("sharing.leave.done", { title }));
+        }}
+      />
     );
   }
+  if (!ownsTrip(trip)) return null;
   return (
-    <Button
-      kind="link"
-      label={t("sharing.leave.action")}
-      busy={busy}
-      disabled={offline || busy}
-      onPress={leave}
-    />
-  );
-}
-
-function RemoveButton({ trip, member: { name, seat } }: { trip: Trip; member: Member }) {
-  const offline = useOffline();
-  const { run, busy } = useWrite();
-  async function remove() {
-    const sure = await ask({
-      title: t("sharing.remove.title", { name, title: trip.title }),
-      message: t("sharing.remove.message"),
-      choices: [{ label: t("sharing.remove.action"), answer: true, destructive: true }],
-    });
-    if (!sure) return;
-    await run(
-      () => removeMember(trip, seat),
-      () => showSnack(t("sharing.remove.done", { name })),
-    );
-  }
-  return (
-    <Button
-      kind="link"
-      label={t("sharing.remove.action")}
-      aria-label={t("sharing.remove.label", { name })}
-      busy={busy}
-      disabled={offline || busy}
-      onPress={remove}
+    <RemoveButton
+      name={name}
+      question={t("sharing.remove.title", { name, title })}
+      consequence={t("sharing.remove.message")}
+      request={() => removeMember(trip, seat)}
     />
   );
 }

@@ -8,22 +8,21 @@ export const sharing = {
     gone: "Invite",
     explain:
       "Anyone with the code or link can join, and then sees the trip’s stays and costs. They start with their inviter’s leave days for it.",
-    code: "Code",
-    copyCode: "Copy code",
-    codeCopied: "Code copied",
     share: "Share invite",
     message:
       "Come along to “{title}”. Join the trip in Leeway:\n{link}\n\nOr tap Join in the app and enter the code {code}",
     off: "Invites are off",
     offExplain: "Nobody can join with the code or a link. Everyone who has joined stays.",
-    offForMember: "The owner has switched invites off.",
     switchOff: "Switch off",
     switchOn: "Switch invites on",
   },
+  code: { label: "Code", copy: "Copy code", copied: "Code copied" },
   link: {
     label: "Link",
     copy: "Copy link",
     copied: "Link copied",
+    copiedToSend: "Link copied. Paste it into a message.",
+    broken: "Part of this link is missing. Copy all of it, or ask for it again.",
     copyFailed: "That couldn’t be copied. Select it and copy it yourself.",
   },
   replace: {
@@ -58,10 +57,8 @@ export const sharing = {
     next: "Continue",
     empty: "Enter the trip’s code, or paste its link.",
     unrecognised: "A code has 8 letters and digits. Check it, or paste the whole link.",
-    "broken-link": "Part of this link is missing. Copy all of it, or ask for it again.",
   },
   join: {
-    title: "You’re invited",
     costs: "Your share of its costs counts in your fund, in your own currency.",
     leave: "You start with your inviter’s leave days, and can change them.",
     privacy: "Members see your name and shares, never your fund or leave balance.",

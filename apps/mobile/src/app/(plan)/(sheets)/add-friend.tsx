@@ -1,0 +1,1 @@
+export { AddFriendSheet as default } from "@/features/friends/add-friend-sheet";

@@ -1,0 +1,1 @@
+export { EnterCodeSheet as default } from "@/features/sharing/enter-invitation-sheet";

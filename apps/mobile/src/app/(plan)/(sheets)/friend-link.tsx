@@ -1,0 +1,1 @@
+export { FriendLinkSheet as default } from "@/features/friends/friend-link-sheet";

@@ -1,0 +1,1 @@
+export { JoinTripSheet as default } from "@/features/sharing/join-trip-sheet";

@@ -1,0 +1,1 @@
+export { PasteLinkSheet as default } from "@/features/sharing/enter-invitation-sheet";

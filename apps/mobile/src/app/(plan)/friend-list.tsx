@@ -1,0 +1,1 @@
+export { FriendListPage as default } from "@/features/friends/friend-list-page";

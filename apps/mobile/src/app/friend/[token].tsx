@@ -1,0 +1,1 @@
+export { FriendLanding as default } from "@/features/sharing/link-landing";
