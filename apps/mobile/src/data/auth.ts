@@ -52,7 +52,9 @@ export async function createAccount(email: string, password: string): Promise<Pa
 }
 
 export async function setPassword(password: string) {
-  throwIfRefused(await withDeadline(() => supabase().auth.updateUser({ password })));
+  const reply = await withDeadline(() => supabase().auth.updateUser({ password }));
+  // So that a retry after a lost reply succeeds.
+  if (reply.error?.code !== "same_password") throwIfRefused(reply);
 }
 
 /** Ends this device's session on the server too, if it can be reached. */

@@ -42,10 +42,13 @@ export function spanText({ start, end }: DaySpan, today?: Day) {
   if (!sameYear(start, end)) return `${wholeDate(start)} – ${wholeDate(end)}`;
 
   const last = dateText(end, today);
-  const lastDay = new RegExp(`(^|\\D)(${dayAlone(end).replace(".", "\\.")})(?!\\d)`);
+  const lastDay = new RegExp(`(^|\\D)(${dayAlone(end).replace(".", "\\.")})(\\.?)(?!\\d)`);
   const monthIsAWord = /[^\d\s./-]/.test(last);
   if (monthNumber(start) === monthNumber(end) && monthIsAWord && lastDay.test(last)) {
-    return last.replace(lastDay, (_, before, day) => `${before}${dayAlone(start)}–${day}`);
+    return last.replace(
+      lastDay,
+      (_, before, day, dot) => `${before}${dayAlone(start)}${dot}–${day}${dot}`,
+    );
   }
   return last.startsWith(end.slice(0, 4))
     ? `${dateText(start, today)} – ${dayAndMonth(end)}`

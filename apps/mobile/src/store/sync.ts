@@ -19,8 +19,13 @@ export const refresh = (): Thunk<Promise<void>> => async (dispatch, getState) =>
 
   const turn = ++lastAsked;
   const outcome = await fetchPlan().then(
-    // What did not change keeps its identity, so it is neither projected, drawn nor stored again.
-    (plan) => planArrived(copyWithStructuralSharing(getState().synced.plan, plan)),
+    (fetched) => {
+      const { plan } = getState().synced;
+      // Only deleting the account takes a plan away.
+      if (plan && !fetched) return sessionLapsed();
+      // What did not change keeps its identity, so it is not projected, drawn or stored again.
+      return planArrived(copyWithStructuralSharing(plan, fetched));
+    },
     (error) => (failureOf(error).code === "session_ended" ? sessionLapsed() : wentOffline()),
   );
   if (turn < lastAnswered) return;

@@ -12,8 +12,10 @@ import { Panel } from "@/ui/layout";
 import { Text } from "@/ui/text";
 
 import { LonePage } from "./lone-page";
+import { useHome } from "./use-home";
 
 export function NotFoundPage() {
+  const home = useHome();
   return (
     <LonePage>
       <EmptyState
@@ -22,7 +24,7 @@ export function NotFoundPage() {
         title={t("shell.notFound.title")}
         message={t("shell.notFound.message")}
       >
-        <Button label={t("shell.goToTrips")} onPress={() => router.replace("/")} />
+        <Button label={t("shell.goToTrips")} onPress={() => router.dismissTo(home)} />
       </EmptyState>
     </LonePage>
   );

@@ -26,12 +26,21 @@ export function WelcomePage() {
     <LonePage>
       <Row gap="sm" align="flex-end" style={styles.photos}>
         {STEPS.map(({ photo, height }) => (
-          <Image key={height} alt="" source={photo} style={[styles.photo, { height }]} />
+          <Image
+            key={height}
+            accessibilityLabel=""
+            source={photo}
+            style={[styles.photo, { height }]}
+          />
         ))}
       </Row>
       <Column gap="sm" style={styles.brand}>
         <Row gap="md">
-          <Image alt="" source={require("@/assets/brand/mark.png")} style={styles.mark} />
+          <Image
+            accessibilityLabel=""
+            source={require("@/assets/brand/mark.png")}
+            style={styles.mark}
+          />
           <Text variant="display" level={1}>
             {t("common.appName")}
           </Text>
