@@ -1,13 +1,32 @@
+import { router, useLocalSearchParams } from "expo-router";
+
 import { Page, PageTitle } from "@/features/shell/page";
-import { PageScroll } from "@/features/shell/page-list";
 import { t } from "@/i18n/translate";
+import { Segmented } from "@/ui/segmented";
+
+import { FundView } from "./fund/fund-view";
+import { LeaveView } from "./leave/leave-view";
+
+const VIEWS = (["fund", "leave"] as const).map((value) => ({
+  value,
+  label: t(`fund.views.${value}`),
+}));
 
 export function BalancesPage() {
+  const view = useLocalSearchParams().view === "leave" ? "leave" : "fund";
+  const header = (
+    <>
+      <PageTitle title={t("shell.tabs.balances")} />
+      <Segmented
+        tabs
+        label={t("fund.views.label")}
+        options={VIEWS}
+        value={view}
+        onChange={(chosen) => router.setParams({ view: chosen })}
+      />
+    </>
+  );
   return (
-    <Page>
-      <PageScroll>
-        <PageTitle title={t("shell.tabs.balances")} />
-      </PageScroll>
-    </Page>
+    <Page>{view === "leave" ? <LeaveView header={header} /> : <FundView header={header} />}</Page>
   );
 }

@@ -1,0 +1,1 @@
+export { OneOffSheet as default } from "@/features/balances/fund/one-off-sheet";

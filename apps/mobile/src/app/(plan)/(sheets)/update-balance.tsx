@@ -1,0 +1,1 @@
+export { UpdateBalanceSheet as default } from "@/features/balances/fund/update-balance-sheet";

@@ -1,0 +1,67 @@
+import type { LedgerLine } from "@leeway/core";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import PiggyBank from "lucide-react-native/icons/piggy-bank";
+
+import { ShareTick } from "@/features/payments/share-tick";
+import { dateText } from "@/i18n/dates";
+import { t } from "@/i18n/translate";
+import { useOutlook } from "@/store/hooks";
+import { Icon } from "@/ui/icon";
+import { ListRow } from "@/ui/list-row";
+
+import { goToTrip } from "../go-to-trip";
+import { OneOffRow } from "./one-off-row";
+import { runningText, shareWords, signedValue } from "./row-words";
+
+/** Something that will move the fund, with where it leaves each line of the chart. */
+export function LedgerRow({ line }: { line: LedgerLine }) {
+  const outlook = useOutlook();
+  const { currency, today } = outlook;
+  const { movement } = line;
+  const date = dateText(movement.date, today);
+  const running = {
+    valueDetail: runningText(line, currency),
+    valueDetailInk: line.balance !== null && line.balance < 0 ? "danger" : "muted",
+  } as const;
+
+  switch (movement.kind) {
+    case "saving":
+      return (
+        <ListRow
+          leading={<Icon glyph={PiggyBank} ink="muted" />}
+          title={t("fund.ledger.saving")}
+          detail={date}
+          {...signedValue(movement.amount, currency)}
+          {...running}
+        />
+      );
+    case "one-off":
+      return <OneOffRow entry={movement.entry} {...running} />;
+    case "share":
+      return (
+        <ListRow
+          control={<ShareTick trip={movement.trip} cost={movement.cost} />}
+          {...shareWords(movement, outlook)}
+          detailInk={movement.overdue ? "danger" : "muted"}
+          {...running}
+          onPress={() => goToTrip(movement.trip)}
+        />
+      );
+    case "budget":
+      return (
+        <ListRow
+          leading={<Icon glyph={CircleDashed} ink="muted" />}
+          title={t("fund.ledger.budget")}
+          detail={`${movement.stay.place} · ${date}`}
+          {...(movement.amount === null &&
+          movement.rest !== null &&
+          movement.trip.members.length === 1
+            ? signedValue(-movement.rest, movement.stay.currency)
+            : signedValue(movement.amount, currency))}
+          valueInk="muted"
+          {...running}
+          onPress={() => goToTrip(movement.trip)}
+        />
+      );
+  }
+}

@@ -1,0 +1,110 @@
+import { type FundEntry, LIMITS } from "@leeway/core";
+import { randomUUID } from "expo-crypto";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import * as z from "zod/mini";
+
+import { deleteOneOff, saveOneOff } from "@/data/fund";
+import { AmountField, ChoiceField, DateField, TextField } from "@/features/forms/fields";
+import { FormSheet } from "@/features/forms/form-sheet";
+import { amountRule, dateRule, textRule } from "@/features/forms/rules";
+import { useEditor } from "@/features/forms/use-editor";
+import { Sheet } from "@/features/shell/sheet";
+import { typedAmount } from "@/i18n/numbers";
+import { t } from "@/i18n/translate";
+import { ask } from "@/platform/ask";
+import { useOutlook, usePlan } from "@/store/hooks";
+import { FieldRow } from "@/ui/field";
+import { Notice } from "@/ui/notice";
+
+const SIGNS = [
+  { value: 1, label: t("fund.oneOff.in") },
+  { value: -1, label: t("fund.oneOff.out") },
+];
+
+/** Edits `entryId`, or adds a one-off: with `fix`, the one that the plan needs. */
+export function OneOffSheet() {
+  const { entryId, fix: forFix } = useLocalSearchParams<{ entryId?: string; fix?: string }>();
+  const { entries } = usePlan().fund;
+  const { fix } = useOutlook().fund;
+  // Kept, so that the form stands while its entry is being deleted.
+  const [entry] = useState(entries.find(({ id, kind }) => id === entryId && kind === "one-off"));
+
+  if (entryId && !entry) {
+    return (
+      <Sheet title={t("fund.oneOff.edit")}>
+        <Notice tone="neutral" title={t("fund.oneOff.gone")} />
+      </Sheet>
+    );
+  }
+  const needed =
+    forFix && fix?.oneOffBy
+      ? { amount: fix.oneOff, date: fix.oneOffBy, label: t("fund.oneOff.paidIn") }
+      : {};
+  return <OneOffForm start={entry ?? needed} />;
+}
+
+function OneOffForm({ start }: { start: Partial<FundEntry> }) {
+  const { currency, today } = useOutlook();
+  const [id] = useState(start.id ?? randomUUID);
+  const editor = useEditor({
+    defaults: {
+      sign: Math.sign(start.amount || 1),
+      label: start.label ?? "",
+      amount: start.amount ? typedAmount(Math.abs(start.amount), currency) : "",
+      date: start.date ?? today,
+    },
+    schema: () =>
+      z.object({
+        sign: z.number(),
+        label: textRule(LIMITS.labelLength, t("fund.oneOff.labelMissing")),
+        amount: amountRule(currency, { aboveZero: true }),
+        date: dateRule(),
+      }),
+    save: ({ sign, label, amount, date }) => saveOneOff({ id, label, date, amount: sign * amount }),
+    fieldFor: { before_balance_update: "date" },
+  });
+  const { control } = editor;
+
+  async function remove() {
+    const confirmed = await ask({
+      title: t("fund.oneOff.confirmDelete"),
+      message: t("fund.oneOff.deleteMessage"),
+      choices: [{ label: t("common.delete"), answer: true, destructive: true }],
+    });
+    if (confirmed) await editor.finishWith(() => deleteOneOff(id));
+  }
+
+  return (
+    <FormSheet
+      title={t(start.id ? "fund.oneOff.edit" : "fund.oneOff.add")}
+      editor={editor}
+      remove={start.id ? { onPress: remove } : undefined}
+    >
+      <ChoiceField
+        segmented
+        control={control}
+        name="sign"
+        label={t("fund.oneOff.direction")}
+        options={SIGNS}
+      />
+      <TextField
+        control={control}
+        name="label"
+        label={t("fund.oneOff.label")}
+        placeholder={t("fund.oneOff.labelExample")}
+      />
+      <FieldRow>
+        <AmountField
+          grow
+          control={control}
+          name="amount"
+          label={t("fund.oneOff.amount")}
+          currency={currency}
+          onSubmitEditing={editor.submit}
+        />
+        <DateField grow control={control} name="date" label={t("fund.oneOff.date")} />
+      </FieldRow>
+    </FormSheet>
+  );
+}

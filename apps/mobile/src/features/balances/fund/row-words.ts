@@ -1,0 +1,42 @@
+import type { Converted, CurrencyCode, LedgerLine, Outlook, ShareMovement } from "@leeway/core";
+
+import { dateText } from "@/i18n/dates";
+import { moneyText, signedMoneyText } from "@/i18n/numbers";
+import { t } from "@/i18n/translate";
+
+import { UNKNOWN_FIGURE } from "../chart/day-reading";
+
+/** Money in is green. */
+export const signedValue = (amount: Converted, currency: CurrencyCode) =>
+  ({
+    value: amount === null ? UNKNOWN_FIGURE : signedMoneyText(amount, currency),
+    valueInk: amount !== null && amount > 0 ? "good" : "text",
+  }) as const;
+
+/** The balance after a line, and under it the full-budget line where that differs. */
+export function runningText(
+  { movement, balance, withBudgets }: LedgerLine,
+  currency: CurrencyCode,
+) {
+  const lines = [];
+  if (balance !== null && movement.kind !== "budget") lines.push(moneyText(balance, currency));
+  if (withBudgets !== null && withBudgets !== balance) {
+    lines.push(t("fund.ledger.withBudgets", { amount: moneyText(withBudgets, currency) }));
+  }
+  return lines.join("\n");
+}
+
+/** With no rate, the share shows in its own currency. */
+export function shareWords(share: ShareMovement, { currency, today }: Outlook) {
+  const { trip, cost, amount, outstanding, overdue } = share;
+  const date = dateText(cost.due, today);
+  const details = [trip.title, overdue ? t("fund.ledger.wasDue", { date }) : date];
+  if (amount !== null && cost.currency !== currency) {
+    details.push(moneyText(outstanding, cost.currency));
+  }
+  return {
+    title: cost.label,
+    detail: details.join(" · "),
+    value: amount === null ? moneyText(-outstanding, cost.currency) : moneyText(amount, currency),
+  };
+}

@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Luggage from "lucide-react-native/icons/luggage";
+
+import { moneyText } from "@/i18n/numbers";
+import { t } from "@/i18n/translate";
+import { useOffline, useOutlook } from "@/store/hooks";
+import { Button } from "@/ui/button";
+import { Notice } from "@/ui/notice";
+
+import { FixButtons } from "./fix-buttons";
+import { fixText, troubleText, troubleTone } from "./verdict-text";
+
+/** One answer for the whole plan, and the next step. */
+export function VerdictNotice({ onTry }: { onTry: () => void }) {
+  const outlook = useOutlook();
+  const offline = useOffline();
+  const { verdict, fix } = outlook.fund;
+  const tryButton = <Button kind="outline" label={t("fund.trial.title")} onPress={onTry} />;
+
+  if (verdict.kind === "waiting") {
+    return (
+      <Notice
+        tone="neutral"
+        glyph={Hourglass}
+        title={t("common.waitingForRates")}
+        message={t("fund.verdict.waiting")}
+      />
+    );
+  }
+
+  if (verdict.kind !== "covered") {
+    return (
+      <Notice
+        tone={troubleTone(verdict)}
+        title={troubleText(verdict, outlook)}
+        message={fix ? fixText(fix, outlook) : t("fund.verdict.fixWaiting")}
+      >
+        {fix && <FixButtons fix={fix} />}
+        {tryButton}
+      </Notice>
+    );
+  }
+
+  const amount = moneyText(verdict.freeToSpend, outlook.currency);
+  if (outlook.upcoming.length === 0) {
+    return (
+      <Notice
+        tone="neutral"
+        glyph={Luggage}
+        title={t("fund.verdict.noTrips")}
+        message={t("fund.verdict.planOne", { amount })}
+      >
+        <Button
+          grow
+          label={t("fund.verdict.planTrip")}
+          disabled={offline}
+          onPress={() => router.push("/new-trip")}
+        />
+        {tryButton}
+      </Notice>
+    );
+  }
+
+  return (
+    <Notice
+      tone="good"
+      title={t("fund.verdict.covered")}
+      message={
+        verdict.freeToSpend > 0 ? t("fund.verdict.free", { amount }) : t("fund.verdict.nothingFree")
+      }
+    >
+      {tryButton}
+    </Notice>
+  );
+}

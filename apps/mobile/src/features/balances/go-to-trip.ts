@@ -1,0 +1,5 @@
+import type { Trip } from "@leeway/core";
+import { router } from "expo-router";
+
+export const goToTrip = ({ id }: Trip) =>
+  router.push({ pathname: "/trip/[tripId]", params: { tripId: id } });

@@ -1,0 +1,31 @@
+import type { FundForecast, Outlook } from "@leeway/core";
+
+import { moneyText } from "@/i18n/numbers";
+import { t } from "@/i18n/translate";
+
+import { UNKNOWN_FIGURE } from "../chart/day-reading";
+import type { ReadoutProps } from "../chart/readout";
+import { troubleText, troubleTone } from "../fund/verdict-text";
+
+/** The whole plan's verdict, as the figure above the chart. */
+export function trialReading({ verdict, trips }: FundForecast, outlook: Outlook): ReadoutProps {
+  const label = t("fund.trial.result");
+  switch (verdict.kind) {
+    case "waiting":
+      return { label, figure: UNKNOWN_FIGURE, detail: t("common.waitingForRates") };
+    case "covered":
+      return {
+        label,
+        figure: moneyText(verdict.freeToSpend, outlook.currency),
+        ink: "good",
+        detail: t(trips.length > 0 ? "fund.trial.covered" : "fund.trial.free"),
+      };
+    default:
+      return {
+        label,
+        figure: moneyText(-verdict.amount, outlook.currency),
+        ink: troubleTone(verdict),
+        detail: troubleText(verdict, outlook),
+      };
+  }
+}
