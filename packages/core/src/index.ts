@@ -41,5 +41,6 @@ export * from "./project-plan";
 export * from "./trips/cost-figures";
 export * from "./trips/cover-index";
 export * from "./trips/friend-trips";
+export * from "./trips/own-part";
 export type { StayFigures } from "./trips/stay-figures";
 export * from "./trips/trip-dates";

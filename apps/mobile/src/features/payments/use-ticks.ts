@@ -1,4 +1,11 @@
-import { type Cost, costFigures, ownShareOf, type Trip } from "@leeway/core";
+import {
+  type Converted,
+  type Cost,
+  costFigures,
+  type Minor,
+  ownShareOf,
+  type Trip,
+} from "@leeway/core";
 import { useState } from "react";
 
 import { markAlreadyOut, tickShare, untickShare } from "@/data/payments";
@@ -9,6 +16,13 @@ import { useOutlook, usePlan } from "@/store/hooks";
 import { hideSnack, showSnack } from "@/ui/snackbar";
 
 import { askIfCameBack, askIfFromFund } from "./questions";
+
+interface Ticked {
+  fromFund: boolean;
+  /** What Undo goes back to, where the tick topped up an earlier payment. */
+  paidBefore?: Minor;
+  taken?: Converted;
+}
 
 /** Ticks and unticks the user's own shares, with the questions before and the choices after. */
 export function useTicks() {
@@ -24,34 +38,40 @@ export function useTicks() {
     return run(request, onDone);
   }
 
-  const shareKey = (trip: Trip, cost: Cost) => ({
-    cost_id: cost.id,
-    seat: trip.seat,
+  const shareKey = ({ seat }: Trip, costId: string) => ({
+    cost_id: costId,
+    seat,
     today: outlook.today,
   });
+
+  /** Says what a tick did, and offers the other choice and Undo. */
+  function announceTick(trip: Trip, costId: string, { fromFund, paidBefore, taken }: Ticked) {
+    const undo = {
+      label: t("common.undo"),
+      onPress: () =>
+        change(false, () => untickShare({ ...shareKey(trip, costId), back_to: paidBefore })),
+    };
+    const sayNotTaken = () => showSnack(t("payments.notTaken"), undo);
+    if (!fromFund) return sayNotTaken();
+
+    const alreadyOut = {
+      label: t("payments.alreadyOut"),
+      onPress: () => change(true, () => markAlreadyOut({ cost_id: costId }), sayNotTaken),
+    };
+    const message = taken
+      ? t("payments.taken", { amount: moneyText(taken, outlook.currency) })
+      : t("payments.shareTaken");
+    showSnack(message, alreadyOut, undo);
+  }
 
   async function tick(trip: Trip, cost: Cost) {
     const fromFund = await askIfFromFund(cost, fund);
     if (fromFund === null) return;
-
-    const key = shareKey(trip, cost);
     const { share, outstanding } = costFigures(outlook, trip, cost);
-    const undo = {
-      label: t("common.undo"),
-      onPress: () => change(false, () => untickShare({ ...key, back_to: share?.paid })),
-    };
-    const sayNotTaken = () => showSnack(t("payments.notTaken"), undo);
-    const alreadyOut = {
-      label: t("payments.alreadyOut"),
-      onPress: () => change(true, () => markAlreadyOut({ cost_id: cost.id }), sayNotTaken),
-    };
-    const amount = outstanding === null ? cost.label : moneyText(outstanding, outlook.currency);
-    const sayTaken = () => showSnack(t("payments.taken", { amount }), alreadyOut, undo);
-
     await change(
       true,
-      () => tickShare({ ...key, from_fund: fromFund }),
-      fromFund ? sayTaken : sayNotTaken,
+      () => tickShare({ ...shareKey(trip, cost.id), from_fund: fromFund }),
+      () => announceTick(trip, cost.id, { fromFund, paidBefore: share?.paid, taken: outstanding }),
     );
   }
 
@@ -60,7 +80,7 @@ export function useTicks() {
     if (cameBack === null) return;
     await change(
       false,
-      () => untickShare({ ...shareKey(trip, cost), came_back: cameBack }),
+      () => untickShare({ ...shareKey(trip, cost.id), came_back: cameBack }),
       () => showSnack(t("payments.unticked", { label: cost.label })),
     );
   }
@@ -68,6 +88,7 @@ export function useTicks() {
   return {
     tick,
     untick,
+    announceTick,
     /** What the share will be once the write on its way has landed, or null. */
     pending: busy ? wanted : null,
   };

@@ -1,6 +1,7 @@
 export const payments = {
   tick: "{label} paid",
   taken: "{amount} taken from your fund",
+  shareTaken: "Your share was taken from your fund",
   notTaken: "Marked as paid. Your fund is unchanged.",
   unticked: "{label} marked as unpaid",
   takeFromFund: "Take it from my fund",

@@ -1,1 +1,1 @@
-export { TripsPage as default } from "@/features/trips/trips-page";
+export { TripsPage as default } from "@/features/trips/list/trips-page";

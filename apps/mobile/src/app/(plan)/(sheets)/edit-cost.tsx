@@ -1,0 +1,1 @@
+export { CostSheet as default } from "@/features/trips/costs/cost-sheet";

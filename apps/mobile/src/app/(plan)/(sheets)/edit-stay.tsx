@@ -1,0 +1,1 @@
+export { StaySheet as default } from "@/features/trips/forms/stay-sheet";

@@ -1,0 +1,1 @@
+export { TripEditSheet as default } from "@/features/trips/forms/trip-edit-sheet";

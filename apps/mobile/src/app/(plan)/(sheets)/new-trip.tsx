@@ -1,0 +1,1 @@
+export { NewTripSheet as default } from "@/features/trips/forms/new-trip-sheet";

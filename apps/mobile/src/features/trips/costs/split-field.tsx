@@ -1,0 +1,54 @@
+import type { Cost, Seat, Trip } from "@leeway/core";
+import { useController, useFormContext, useWatch } from "react-hook-form";
+
+import { t } from "@/i18n/translate";
+import { Avatar } from "@/ui/avatar";
+import { Chip } from "@/ui/chip";
+import { Field } from "@/ui/field";
+import { Row } from "@/ui/layout";
+
+import type { TypedCost } from "./cost-draft";
+import { seatName, seatNames } from "./cost-text";
+import { lateSeats, sharingSeats } from "./split";
+
+export function SplitField({ trip, cost }: { trip: Trip; cost?: Cost }) {
+  const { control } = useFormContext<TypedCost>();
+  const { field, fieldState } = useController({ control, name: "split" });
+  const ticks = useWatch({ control, name: "ticks" });
+  const everyone = field.value === null;
+  const sharing = sharingSeats(trip, cost, { split: field.value, ticks });
+  const late = lateSeats(trip, cost, ticks);
+  const everyoneHint =
+    late.length > 0
+      ? t("trips.costs.lateHint", { names: seatNames(trip, late) })
+      : t("trips.costs.everyoneHint");
+  const toggle = (seat: Seat) =>
+    field.onChange(
+      sharing.includes(seat) ? sharing.filter((other) => other !== seat) : [...sharing, seat],
+    );
+
+  return (
+    <Field
+      label={t("trips.costs.split")}
+      hint={everyone ? everyoneHint : t("trips.costs.namedHint")}
+      error={fieldState.error?.message}
+    >
+      <Row role="group" aria-label={t("trips.costs.split")} gap="sm" wrap>
+        <Chip
+          label={t("trips.costs.everyone")}
+          checked={everyone}
+          onPress={() => field.onChange(everyone ? [trip.seat] : null)}
+        />
+        {trip.members.map(({ seat, name }) => (
+          <Chip
+            key={seat}
+            label={seatName(trip, seat)}
+            leading={<Avatar name={name} hue={seat} size={28} />}
+            checked={sharing.includes(seat)}
+            onPress={() => toggle(seat)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
