@@ -38,6 +38,7 @@ export * from "./money/currency";
 export { convert, type Converted } from "./money/exchange";
 export type * from "./plan";
 export * from "./project-plan";
+export * from "./reminders/decide-reminders";
 export * from "./trips/cost-figures";
 export * from "./trips/cover-index";
 export * from "./trips/friend-trips";

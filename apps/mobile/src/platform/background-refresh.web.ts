@@ -1,0 +1,4 @@
+// A page that is closed does no work.
+export function defineBackgroundRefresh() {}
+
+export async function switchBackgroundRefresh() {}
