@@ -1,3 +1,4 @@
+import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
@@ -7,6 +8,7 @@ import { layers } from "./scripts/lint/layers.js";
 
 export default defineConfig(
   globalIgnores(["**/.expo", "**/dist", ".local", "apps/mobile/{android,ios}", "**/*.d.ts"]),
+  js.configs.recommended,
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: "error" },
@@ -25,7 +27,10 @@ export default defineConfig(
     extends: [typescript.configs.recommended],
     rules: {
       "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(jpg|json|png)$"] }],
-      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
     },
   },
   { files: ["**/*.{js,cjs}"], languageOptions: { globals: globals.node } },

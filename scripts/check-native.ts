@@ -20,17 +20,20 @@ const read = (...parts: string[]) => readFileSync(path.join(...parts), "utf8");
 
 function checkIos(project: string) {
   const info = plist.parse(read(project, "Leeway/Info.plist")) as plist.PlistObject;
-  assert.match(
-    read(project, "Leeway.xcodeproj/project.pbxproj"),
-    /PRODUCT_BUNDLE_IDENTIFIER = "?app\.leeway\.mobile"?;/,
-  );
+  const xcode = read(project, "Leeway.xcodeproj/project.pbxproj");
+  assert.match(xcode, /PRODUCT_BUNDLE_IDENTIFIER = "?app\.leeway\.mobile"?;/);
   assert.deepEqual(info.CFBundleURLTypes, [
     { CFBundleURLSchemes: ["leeway", "app.leeway.mobile"] },
   ]);
   assert.match(read(project, "Leeway/Leeway.entitlements"), /applinks:leeway\.example\.com/);
 
   const asked = Object.keys(info).filter((key) => key.endsWith("UsageDescription"));
-  assert.deepEqual(asked, ["NSPhotoLibraryUsageDescription"]);
+  assert.deepEqual(asked.sort(), [
+    "NSLocalNetworkUsageDescription",
+    "NSPhotoLibraryUsageDescription",
+  ]);
+  // The first is the development client's, and this build phase takes it out of a release.
+  assert.match(xcode, /Strip Local Network Keys for Release/);
   assert.match(String(info.NSPhotoLibraryUsageDescription), /^Leeway .* cover of your trip/);
 }
 

@@ -11,6 +11,7 @@ test.each([
   [screen, 'connect("sb_secret_0123456789")', "a secret key"],
   [screen, "client.auth\n  .admin.deleteUser()", `a call to auth.admin, in ${screen}`],
   ["dev/fake-push.ts", "", "development code, dev/fake-push.ts"],
+  ["packages/core/test/b.ts", "", "development code, packages/core/test/b.ts"],
   ["packages/core/a.test.ts", "", "development code, packages/core/a.test.ts"],
 ])("%s with %j is a leak", (file, text, leak) => {
   expect(leaksOf(file, text)).toEqual([leak]);

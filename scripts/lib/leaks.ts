@@ -1,7 +1,7 @@
 import type { Bundle } from "./release-bundles";
 import { holdsSecretKey } from "./settings";
 
-const unreleased = /^(bench|dev|scripts|supabase|test)\/|\.test\.tsx?$/;
+const unreleased = /^(bench|dev|scripts|supabase)\/|(^|\/)test\/|\.test\.tsx?$/;
 // Every test login has an example.com address. The app's own wording uses just the one.
 const testLogin = /(?<![\w.+-])(?!you@)[\w.+-]+@example\.com/g;
 

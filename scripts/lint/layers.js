@@ -1,5 +1,5 @@
 const src = "apps/mobile/src";
-const tests = ["**/*.test.{ts,tsx}"];
+const tests = ["**/*.test.{ts,tsx}", "packages/*/test/**"];
 
 /** What each folder of the app may import, beside itself and core. */
 const mayImport = {
@@ -21,7 +21,7 @@ const zones = Object.entries(mayImport).map(([layer, allowed]) => ({
 
 const unreleased = {
   target: [src, "packages"],
-  from: ["bench", "dev", "scripts", "test"],
+  from: ["bench", "dev", "scripts", "test", "packages/core/test"],
   message: "A release holds no development code.",
 };
 
