@@ -1,4 +1,5 @@
 export * from "./dates/day";
+export * from "./dates/month-grid";
 export * from "./fund/convert-fund";
 export type { Fix } from "./fund/fix";
 export type { ChartSeries, FundForecast } from "./fund/forecast";
@@ -45,3 +46,4 @@ export * from "./trips/friend-trips";
 export * from "./trips/own-part";
 export type { StayFigures } from "./trips/stay-figures";
 export * from "./trips/trip-dates";
+export * from "./trips/trip-years";
