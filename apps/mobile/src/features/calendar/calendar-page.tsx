@@ -21,7 +21,7 @@ import { SPACE } from "@/ui/tokens";
 import { EmptyYear } from "./empty-year";
 import { YearGrid } from "./year-grid";
 
-const showTrip = (tripId: string) => router.push(`/trip/${tripId}`);
+const showTrip = (tripId: string) => router.navigate(`/trip/${tripId}`);
 
 export function CalendarPage() {
   const outlook = useOutlook();

@@ -23,9 +23,9 @@ export function EmptyYear({ year, over }: { year: number; over: boolean }) {
         <Button
           kind="dashed"
           glyph={Plus}
-          label={t("calendar.plan")}
+          label={t("trips.plan")}
           disabled={offline}
-          onPress={() => router.push("/new-trip")}
+          onPress={() => router.navigate("/new-trip")}
           style={{ marginTop: SPACE.md }}
         />
       )}

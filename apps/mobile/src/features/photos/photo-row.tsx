@@ -21,7 +21,7 @@ export function PhotoRow({ trip }: { trip: Trip }) {
     <Field label={t("photos.photo")}>
       <Tappable
         disabled={offline}
-        onPress={() => router.push({ pathname: "/edit-photo", params: { tripId: trip.id } })}
+        onPress={() => router.navigate({ pathname: "/edit-photo", params: { tripId: trip.id } })}
         style={[box, styles.row]}
       >
         <Cover trip={trip} style={styles.cover} />

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { StyleSheet } from "react-native";
 
+import { ownsTrip } from "@/features/sharing/owns-trip";
 import { Sheet } from "@/features/shell/sheet";
 import { t } from "@/i18n/translate";
 import { useOffline, useOutlook } from "@/store/hooks";
@@ -24,7 +25,7 @@ export function PhotoSheet() {
   const trip = useOutlook().tripById.get(tripId)?.trip;
   return (
     <Sheet title={t("photos.title")}>
-      {trip ? (
+      {trip && ownsTrip(trip) ? (
         <PhotoChoices trip={trip} />
       ) : (
         <Notice tone="neutral" title={t(trip ? "failures.not_owner" : "failures.trip_not_found")} />
