@@ -1,4 +1,5 @@
 import { type Account, dropSession } from "@/data/auth";
+import { forgetDevice } from "@/data/devices";
 
 import { foundNoSession, sessionLapsed } from "./connection";
 import type { Thunk } from "./state";
@@ -22,6 +23,9 @@ export const sessionReported =
 export const signOut =
   ({ unasked = false } = {}): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    await dropSession({ online: !unasked && getState().connection.online });
+    const { connection, reminders } = getState();
+    const online = !unasked && connection.online;
+    if (online && reminders.token) await forgetDevice(reminders.token).catch(() => {});
+    await dropSession({ online });
     dispatch(signedOut({ unasked }));
   };

@@ -2,6 +2,7 @@ import { configureStore } from "@reduxjs/toolkit";
 import {
   type PersistConfig,
   type PersistedState,
+  type Persistor,
   persistReducer,
   persistStore,
 } from "redux-persist";
@@ -37,5 +38,12 @@ export const store = configureStore({
   middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
 });
 
+let persistor: Persistor;
+
 /** Settles once the cache has been read into the store. */
-export const cacheOpened = new Promise<void>((resolve) => persistStore(store, null, resolve));
+export const cacheOpened = new Promise<void>((resolve) => {
+  persistor = persistStore(store, null, resolve);
+});
+
+/** Settles once every change so far is on the device. */
+export const cacheStored = () => persistor.flush();

@@ -40,14 +40,15 @@ export function useLapsedSession() {
   }, [dispatch, inOnboarding, inSheet, lapsed]);
 }
 
-/** Opens the confirmation of a link that was waiting for the tabs to be on screen. */
+/** Follows a link or a tapped reminder, once there is a plan on screen and no form is open. */
 export function usePendingLink() {
   const dispatch = useAppDispatch();
   const link = useAppState((state) => state.pendingLink);
-  const inTabs = useRouteHas("(tabs)");
+  const inPlan = useRouteHas("(plan)");
+  const inSheet = useRouteHas("(sheets)");
   useEffect(() => {
-    if (!link || !inTabs) return;
+    if (!link || !inPlan || inSheet) return;
     dispatch(linkFollowed());
-    router.push(link as Href);
-  }, [dispatch, inTabs, link]);
+    router.navigate(link as Href);
+  }, [dispatch, inPlan, inSheet, link]);
 }
