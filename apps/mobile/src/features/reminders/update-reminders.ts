@@ -12,10 +12,6 @@ import { inWords } from "./reminder-words";
 
 const NOTHING: PushSchedule = { now: [], later: [], standing: [] };
 
-/** A session can end in the background, where no screen is there to sign out. */
-export const selectRemindable = (state: State) =>
-  state.connection.session === "lapsed" ? null : selectOutlook(state);
-
 export const readPermission =
   (push: PushService, { ask }: { ask: boolean }): Thunk<Promise<string | null>> =>
   async (dispatch) => {
@@ -43,7 +39,8 @@ export const updateReminders =
   };
 
 function decisionFor(state: State) {
-  const outlook = selectRemindable(state);
+  // A session can end in the background, where no screen is there to sign out.
+  const outlook = state.connection.session === "lapsed" ? null : selectOutlook(state);
   return outlook && decideReminders(outlook, state.reminders, Date.now());
 }
 
