@@ -27,7 +27,11 @@ export function AboutPage() {
       <PageScroll>
         <PageTitle back title={t("about.title")} />
         <Row gap="lg" style={styles.brand}>
-          <Image alt="" source={require("@/assets/brand/mark.png")} style={styles.mark} />
+          <Image
+            accessibilityLabel=""
+            source={require("@/assets/brand/mark.png")}
+            style={styles.mark}
+          />
           <Column grow>
             <Text variant="title">{t("common.appName")}</Text>
             <Text ink="muted" selectable>

@@ -27,7 +27,7 @@ export function PhotoCredits() {
               onPress={() => openURL(PHOTO_LICENCES[licence])}
               style={styles.credit}
             >
-              <Image alt="" source={STOCK_PHOTOS[key]} style={styles.photo} />
+              <Image accessibilityLabel="" source={STOCK_PHOTOS[key]} style={styles.photo} />
               <Text variant="caption" style={styles.title}>
                 {title}
               </Text>

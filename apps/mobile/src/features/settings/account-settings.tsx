@@ -24,8 +24,13 @@ export function AccountSettings() {
   return (
     <>
       <SectionHeading title={t("settings.account")} />
-      <SettingRow glyph={UserRound} to="/edit-name" title={name} detail={email} />
-      <SettingRow glyph={KeyRound} to="/edit-password" title={t("signIn.password")} />
+      <SettingRow glyph={UserRound} to="/edit-name" title={t("settings.name")} detail={name} />
+      <SettingRow
+        glyph={KeyRound}
+        to="/edit-password"
+        title={t("signIn.password")}
+        detail={t("settings.password.forEmail", { email })}
+      />
       <SettingRow glyph={Info} to="/about" title={t("about.link")} disabled={false} />
       <Row gap="sm" wrap style={styles.buttons}>
         <Button

@@ -1,5 +1,5 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { eraseAccount } from "@/data/account";
 import type { Failure } from "@/data/failure";
@@ -9,7 +9,7 @@ import { goBack } from "@/features/shell/go-back";
 import { Sheet } from "@/features/shell/sheet";
 import { t } from "@/i18n/translate";
 import { ask } from "@/platform/ask";
-import { useAppDispatch, useOffline, usePlan } from "@/store/hooks";
+import { useAppDispatch, useAppState, useOffline, usePlan } from "@/store/hooks";
 import { signOut } from "@/store/session";
 import { Button } from "@/ui/button";
 import { Column } from "@/ui/layout";
@@ -23,15 +23,24 @@ export function DeleteAccountSheet() {
   const offline = useOffline();
   const [failure, setFailure] = useState<Failure | null>(null);
   const { run, busy } = useWrite(setFailure);
+  const erase = () => run(() => eraseAccount().then(() => dispatch(signOut())));
 
-  async function erase() {
+  // If the plan turns out to be gone after a failed try, that try got through, at least in part.
+  const lapsed = useAppState((state) => state.connection.session === "lapsed");
+  const interrupted = lapsed && failure !== null && failure.code !== "session_ended";
+  const finish = useEffectEvent(erase);
+  useEffect(() => {
+    if (interrupted) void finish();
+  }, [interrupted]);
+
+  async function confirm() {
     const sure = await ask({
       title: t("settings.deletion.question"),
       choices: [{ label: t("common.delete"), answer: true, destructive: true }],
     });
     if (!sure) return;
     setFailure(null);
-    await run(() => eraseAccount().then(() => dispatch(signOut())));
+    await erase();
   }
 
   return (
@@ -49,10 +58,12 @@ export function DeleteAccountSheet() {
           glyph={Trash}
           label={t("settings.deletion.confirm")}
           busy={busy}
-          disabled={busy || offline}
-          onPress={erase}
+          disabled={busy || (offline && !interrupted)}
+          onPress={confirm}
         />
-        <Button label={t("settings.deletion.keep")} disabled={busy} onPress={goBack} />
+        {!failure && (
+          <Button label={t("settings.deletion.keep")} disabled={busy} onPress={goBack} />
+        )}
       </Column>
     </Sheet>
   );

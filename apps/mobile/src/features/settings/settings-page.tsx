@@ -1,3 +1,4 @@
+import { ReminderSettings } from "@/features/reminders/reminder-settings";
 import { Page, PageTitle } from "@/features/shell/page";
 import { PageScroll } from "@/features/shell/page-list";
 import { t } from "@/i18n/translate";
@@ -12,6 +13,7 @@ export function SettingsPage() {
         <PageTitle back title={t("settings.title")} />
         <FundSettings />
         <LeaveSettings />
+        <ReminderSettings />
         <AccountSettings />
       </PageScroll>
     </Page>

@@ -3,6 +3,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 import UsersRound from "lucide-react-native/icons/users-round";
 
+import { ownsTrip } from "@/features/sharing/owns-trip";
 import { numberText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 import { useOutlook } from "@/store/hooks";
@@ -17,11 +18,11 @@ const FATES = [
   { fate: "left", glyph: LogOut },
 ] as const;
 
-function outcomeFor({ title, seat, members }: Trip) {
-  const others = members.filter((member) => member.seat !== seat);
-  const [heir] = others;
+function outcomeFor(trip: Trip) {
+  const { title } = trip;
+  const heir = trip.members.find(({ seat }) => seat !== trip.seat);
   if (!heir) return { fate: "deleted", text: title };
-  if (others.some(({ role }) => role === "owner")) return { fate: "left", text: title };
+  if (!ownsTrip(trip)) return { fate: "left", text: title };
   return { fate: "passedOn", text: t("settings.deletion.passedTo", { title, name: heir.name }) };
 }
 

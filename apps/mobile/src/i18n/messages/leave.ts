@@ -50,13 +50,5 @@ export const leave = {
     removeTaken: "You get {days} back.",
     removeGained: "You lose the {days} that it added.",
   },
-  trip: {
-    title: "Leave for this trip",
-    days: "Your leave days",
-    weekdays: "{count, plural, one {# weekday} other {# weekdays}}",
-    following: "This follows the dates until you change it. Only you see it.",
-    fixed: "This number stays when the dates change. Only you see it.",
-    follow: "Follow the dates: {days}",
-    over: "This trip is over, so its leave can’t be changed.",
-  },
+  forTrip: "Leave for this trip",
 } as const;

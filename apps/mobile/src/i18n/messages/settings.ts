@@ -37,6 +37,7 @@ export const settings = {
     upTo: "Up to {days}",
   },
   password: {
+    forEmail: "For {email}",
     new: "New password",
     hint: "You can still sign in with a code from your email.",
     again: "New password again",

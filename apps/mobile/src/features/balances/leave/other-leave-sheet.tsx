@@ -10,14 +10,13 @@ import { ChoiceField, DateField, DaysField, TextField } from "@/features/forms/f
 import { FormSheet } from "@/features/forms/form-sheet";
 import { dateRule, daysRule, textRule } from "@/features/forms/rules";
 import { useEditor } from "@/features/forms/use-editor";
-import { Sheet } from "@/features/shell/sheet";
+import { ClosedSheet } from "@/features/trips/trip-sheet";
 import { dateText } from "@/i18n/dates";
 import { daysText, typedDays } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 import { ask } from "@/platform/ask";
 import { useOutlook, usePlan } from "@/store/hooks";
 import { FieldRow } from "@/ui/field";
-import { Notice } from "@/ui/notice";
 
 const DIRECTIONS = [
   { value: false, label: t("leave.other.taken") },
@@ -33,11 +32,7 @@ export function OtherLeaveSheet() {
   // Kept from when the sheet opened, so that the form outlasts its own delete.
   const [entry] = useState(() => entries.find(({ id }) => id === entryId));
   if (entry || !entryId) return <OtherLeaveForm entry={entry} />;
-  return (
-    <Sheet title={t("leave.other.title")}>
-      <Notice tone="neutral" title={t("leave.other.gone")} />
-    </Sheet>
-  );
+  return <ClosedSheet title={t("leave.other.title")} reason={t("leave.other.gone")} />;
 }
 
 function OtherLeaveForm({ entry }: { entry?: LeaveEntry }) {
