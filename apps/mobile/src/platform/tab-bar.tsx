@@ -1,4 +1,5 @@
 import { NativeTabs } from "expo-router/unstable-native-tabs";
+import { Platform } from "react-native";
 
 import { t } from "@/i18n/translate";
 import { useColors } from "@/ui/theme";
@@ -10,6 +11,9 @@ const TABS = [
   ["friends", require("@/assets/tabs/friends.png")],
   ["history", require("@/assets/tabs/history.png")],
 ] as const;
+
+/** Pages clear the tab bar themselves, so iOS must not add that room a second time. */
+const OWN_INSETS = Platform.OS === "ios";
 
 export function TabBar() {
   const colors = useColors();
@@ -23,7 +27,7 @@ export function TabBar() {
       disableTransparentOnScrollEdge
     >
       {TABS.map(([name, icon]) => (
-        <NativeTabs.Trigger key={name} name={name}>
+        <NativeTabs.Trigger key={name} name={name} disableAutomaticContentInsets={OWN_INSETS}>
           <NativeTabs.Trigger.Label>{t(`shell.tabs.${name}`)}</NativeTabs.Trigger.Label>
           <NativeTabs.Trigger.Icon src={icon} renderingMode="template" />
         </NativeTabs.Trigger>
