@@ -39,19 +39,18 @@ returns void language plpgsql set search_path = '' as $$
 #variable_conflict use_variable
 begin
   perform pg_advisory_xact_lock(hashtextextended(private.onboarded(user_id)::text, 0));
+  -- Being a write, this also stops a read-only request, in which a wrong guess could not be counted.
+  delete from private.wrong_codes w
+  where w.user_id = user_id and w.tried_at <= now() - interval '10 minutes';
   perform private.refuse_if(count(*) >= 10, 'wrong_code_limit', '10')
-  from private.wrong_codes w
-  where w.user_id = user_id and w.tried_at > now() - interval '10 minutes';
+  from private.wrong_codes w where w.user_id = user_id;
 end $$;
 
 -- Raising would roll the count back, so this gives the status and body of a refusal and commits.
 create function private.refuse_guess(user_id uuid, code text)
 returns json language plpgsql set search_path = '' as $$
-#variable_conflict use_variable
 begin
   insert into private.wrong_codes (user_id) values (user_id);
-  delete from private.wrong_codes w
-  where w.user_id = user_id and w.tried_at <= now() - interval '10 minutes';
   perform set_config('response.status', '400', true);
   return json_build_object('code', 'P0001', 'message', code, 'details', '', 'hint', null);
 end $$;

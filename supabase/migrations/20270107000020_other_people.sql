@@ -6,12 +6,15 @@ returns table (trip_id uuid, seat integer, name text, role text)
 language plpgsql stable security definer set search_path = '' as $$
 begin
   return query
-  select m.trip_id, m.seat, u.display_name,
-    case m.user_id when t.owner_id then 'owner' else 'member' end
-  from public.trips t
-  join public.trip_members m on m.trip_id = t.id
-  join public.users u on u.id = m.user_id
-  where t.id = any (array(select private.my_trip_ids()));
+  select m.trip_id, m.seat,
+    -- Not joins: the caller turns nested loops off, and any other join would read every user.
+    (select u.display_name from public.users u where u.id = m.user_id),
+    (
+      select case t.owner_id when m.user_id then 'owner' else 'member' end
+      from public.trips t where t.id = m.trip_id
+    )
+  from public.trip_members m
+  where m.trip_id = any (array(select private.my_trip_ids()));
 end $$;
 
 create function private.my_friends()

@@ -105,3 +105,9 @@ test("a malformed body is refused by its field, and can't name another caller", 
     "not_owner",
   );
 });
+
+test("a read-only request, which couldn't count a wrong code, gets no preview", async () => {
+  const { data, error } = await newcomer.client.rpc("preview_invite", { code }, { get: true });
+  expect(data).toBeNull();
+  expect(error).not.toBeNull();
+});

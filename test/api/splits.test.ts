@@ -10,6 +10,7 @@ import {
   planOf,
   tick,
   TODAY,
+  tripOf,
   untick,
 } from "../support/plans";
 import { expectRefusal, fundOf, repeated, sharesOf, tripWith } from "./helpers";
@@ -111,4 +112,26 @@ test("shares sum to a cost that is cut below what former members paid, and raise
   expect(await amounts()).toEqual({ 0: 0, 1: 300, 2: 100 });
   await edit({ amount: 1000 });
   expect(await amounts()).toEqual({ 0: 400, 1: 300, 2: 300 });
+});
+
+test("shares sum to the cost through any run of joins, departures, ticks and edits", async () => {
+  const aboard = [owner, ...members];
+  const ashore = [await newPlanner()];
+  const steps = fc.tuple(fc.nat(5), fc.nat(99), fc.integer({ min: 1, max: 2000 }));
+  for (const [action, pick, amount] of fc.sample(fc.noBias(steps), { seed: 4, numRuns: 120 })) {
+    const seats = (await tripOf(owner, trip_id)).members.map((member) => member.seat);
+    const n = pick % seats.length;
+    await [
+      () => edit({ amount }),
+      () => edit({ amount, split: seats.slice(n) }),
+      () => tick(owner, cost_id, seats[n]),
+      () => untick(owner, cost_id, seats[n]),
+      () => aboard.length > 1 && ashore.push(...aboard.splice(n, 1)) && leave(ashore.at(-1)),
+      () => ashore.length > 0 && aboard.push(ashore.pop()) && join(aboard.at(-1), owner, trip_id),
+    ][action]();
+    [owner] = aboard;
+
+    const cost = await costOf(owner, cost_id);
+    expect(cost.shares.reduce((sum, share) => sum + share.amount, 0)).toBe(cost.amount);
+  }
 });
