@@ -1,4 +1,13 @@
+import type { TransactionSql } from "postgres";
 import { sql } from "./database";
+
+/** Keeps per-row checks on their indexes. Planned for a small table, they would scan it as it grows. */
+export const bulkLoad = (load: (sql: TransactionSql) => Promise<unknown>) =>
+  sql.begin(async (sql) => {
+    await sql`set local enable_seqscan = off`;
+    await sql`discard plans`;
+    await load(sql);
+  });
 
 interface Load {
   trips: number;
@@ -12,7 +21,8 @@ interface Load {
  * of the costs are in euros, so verdicts need `setRates`.
  */
 export async function loadTrips(userIds: string[], { trips, costs, today }: Load) {
-  await sql`
+  await bulkLoad(
+    (sql) => sql`
     with planned as materialized (
       select gen_random_uuid() as id, gen_random_uuid() as stay_id, owner, n,
         ${today}::text::date + 14 + n * 700 / ${trips}::int as first_day
@@ -37,5 +47,6 @@ export async function loadTrips(userIds: string[], { trips, costs, today }: Load
         (case when n % 3 = 2 then 'EUR' else 'GBP' end)::currency_code, first_day - n % 14
       from priced
     )
-    insert into cost_shares (cost_id, seat, trip_id, amount) select id, 0, trip_id, amount from priced`;
+    insert into cost_shares (cost_id, seat, trip_id, amount) select id, 0, trip_id, amount from priced`,
+  );
 }
