@@ -32,7 +32,7 @@ export function StayRow({ tripId, editable, figures }: Props & { figures: StayFi
   const offline = useOffline();
 
   const original = moneyText(stay.budget, stay.currency);
-  const converted = stay.currency !== currency && budget !== null;
+  const converted = stay.currency !== currency && budget !== null && budget > 0;
   const usage = overBudget
     ? t("trips.stays.over", { amount: moneyText(overBudget, currency) })
     : costed && t("trips.stays.costed", { amount: moneyText(costed, currency) });
@@ -46,12 +46,13 @@ export function StayRow({ tripId, editable, figures }: Props & { figures: StayFi
       detail={dotted(
         spanText(stay, today),
         t("trips.stays.nights", { count: nights, number: numberText(nights) }),
+        converted && original,
       )}
       {...(stay.budget === 0
         ? { value: t("trips.stays.noBudget"), valueInk: "muted" }
         : {
             value: converted ? moneyText(budget, currency) : original,
-            valueDetail: [converted && original, usage].filter(Boolean).join("\n"),
+            valueDetail: usage || undefined,
             valueDetailInk: overBudget ? "caution" : "muted",
           })}
       disabled={offline}

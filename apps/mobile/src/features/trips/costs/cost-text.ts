@@ -57,6 +57,7 @@ export function payersText(trip: Trip, { shares }: Cost) {
   const payers = shares.filter(isPaidUp).map(({ seat }) => seat);
   const others = payers.filter((seat) => seat !== trip.seat);
   if (others.length === 0) return undefined;
+  if (payers.length === shares.length) return t("trips.costs.allPaid");
   return others.length <= NAMES_IN_A_ROW
     ? t("trips.costs.paidBy", { names: seatNames(trip, others), count: others.length })
     : t("trips.costs.paidCount", {

@@ -35,6 +35,7 @@ export function PaidField({ trip, cost }: { trip: Trip; cost?: Cost }) {
       <View>
         {seats.map((seat) => {
           const name = seatName(trip, seat);
+          const former = !trip.members.some((member) => member.seat === seat);
           const share = shares.find((own) => own.seat === seat);
           const change = ticks.find((tick) => tick.seat === seat);
           const paid = change?.paid ?? isPaidUp(share);
@@ -55,11 +56,13 @@ export function PaidField({ trip, cost }: { trip: Trip; cost?: Cost }) {
                 <Tick
                   label={t("payments.tick", { label: name })}
                   checked={paid}
-                  disabled={!trip.members.some((member) => member.seat === seat)}
+                  disabled={former}
                   onPress={toggle}
                 />
               }
               title={name}
+              onPress={toggle}
+              disabled={former}
               detail={payment}
               value={share && sharesHold ? moneyText(share.amount, currency) : undefined}
             />

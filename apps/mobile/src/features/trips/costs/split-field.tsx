@@ -6,10 +6,16 @@ import { Avatar } from "@/ui/avatar";
 import { Chip } from "@/ui/chip";
 import { Field } from "@/ui/field";
 import { Row } from "@/ui/layout";
+import { Segmented } from "@/ui/segmented";
 
 import type { TypedCost } from "./cost-draft";
 import { seatName, seatNames } from "./cost-text";
 import { lateSeats, sharingSeats } from "./split";
+
+const ALONE = [
+  { value: true, label: t("trips.costs.splitIt") },
+  { value: false, label: t("trips.costs.keepMine") },
+];
 
 export function SplitField({ trip, cost }: { trip: Trip; cost?: Cost }) {
   const { control } = useFormContext<TypedCost>();
@@ -22,10 +28,25 @@ export function SplitField({ trip, cost }: { trip: Trip; cost?: Cost }) {
     late.length > 0
       ? t("trips.costs.lateHint", { names: seatNames(trip, late) })
       : t("trips.costs.everyoneHint");
+  const setEveryone = (all: boolean) => field.onChange(all ? null : [trip.seat]);
   const toggle = (seat: Seat) =>
     field.onChange(
       sharing.includes(seat) ? sharing.filter((other) => other !== seat) : [...sharing, seat],
     );
+
+  // On their own, the only question is what happens once someone joins.
+  if (trip.members.length === 1) {
+    return (
+      <Field label={t("trips.costs.ifOthersJoin")} error={fieldState.error?.message}>
+        <Segmented
+          label={t("trips.costs.ifOthersJoin")}
+          options={ALONE}
+          value={everyone}
+          onChange={setEveryone}
+        />
+      </Field>
+    );
+  }
 
   return (
     <Field
@@ -37,7 +58,7 @@ export function SplitField({ trip, cost }: { trip: Trip; cost?: Cost }) {
         <Chip
           label={t("trips.costs.everyone")}
           checked={everyone}
-          onPress={() => field.onChange(everyone ? [trip.seat] : null)}
+          onPress={() => setEveryone(!everyone)}
         />
         {trip.members.map(({ seat, name }) => (
           <Chip

@@ -20,14 +20,18 @@ export function NoTrips({ hasTravelled }: { hasTravelled: boolean }) {
       message={t("trips.empty.message")}
       picture={
         <Row aria-hidden style={styles.fan}>
-          <Image alt="" source={STOCK_PHOTOS["ski-slope"]} style={[styles.print, styles.left]} />
           <Image
-            alt=""
+            accessibilityLabel=""
+            source={STOCK_PHOTOS["ski-slope"]}
+            style={[styles.print, styles.left]}
+          />
+          <Image
+            accessibilityLabel=""
             source={STOCK_PHOTOS["tropical-beach"]}
             style={[styles.print, styles.middle]}
           />
           <Image
-            alt=""
+            accessibilityLabel=""
             source={STOCK_PHOTOS["roman-colosseum"]}
             style={[styles.print, styles.right]}
           />
