@@ -90,3 +90,21 @@ test("the owner sees who joined too late for a cost, and adds them", async ({ pa
   await save(page);
   await expect(button(page, /^Hotel/)).toHaveAccessibleName("Hotel Overpaid by £100 £200 of £600");
 });
+
+test("a cost kept as the owner's own is not split with someone who joins", async ({
+  page,
+  openAs,
+}) => {
+  const { owner, friend } = await tripForTwo();
+  const tripId = await addTrip(owner, { title: "Oslo" });
+  await openAs(owner, onTrip(tripId));
+  await press(page, "Add cost");
+  await save(page, { "What is it for?": "Hotel", Amount: "600" });
+  await press(page, "Add cost");
+  await page.getByRole("radio", { name: "Keep it mine" }).click();
+  await save(page, { "What is it for?": "Flight", Amount: "200" });
+
+  await join(friend, owner, tripId);
+  await page.reload();
+  await expectFigure(page, "Your share", "£500");
+});

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from "../support/journey";
+import { loadTrips } from "../support/load-trips";
 import { addCost, addTrip, newPlanner, tick } from "../support/plans";
 import {
   answer,
@@ -6,6 +7,7 @@ import {
   choose,
   expectFigure,
   field,
+  fill,
   inFund,
   now,
   onTrip,
@@ -83,4 +85,21 @@ test("deleting a paid cost leaves its payment out of the fund", async ({ page, o
   await expect(button(page, "Save")).toBeHidden();
   await expectFigure(page, "Trip total", "£0");
   expect(await inFund(planner)).toBe(400_00);
+});
+
+test("a trip of 1,000 costs draws few of them, and refuses one more by name", async ({
+  page,
+  openAs,
+  errors,
+}) => {
+  errors.allow(/status of 400.*save_cost/);
+  const planner = await newPlanner({ today });
+  await loadTrips([planner.id], { trips: 1, costs: 1000, today });
+  await openAs(planner, { now });
+  await press(page, /^Trip 1/);
+  await press(page, "Add cost");
+  await fill(page, { "What is it for?": "Taxi", Amount: "20" });
+  await press(page, "Save");
+  await expect(page.getByRole("alert")).toHaveText("A trip can have at most 1,000 costs.");
+  expect(await page.getByText(/^Cost \d+$/).count()).toBeLessThan(100);
 });

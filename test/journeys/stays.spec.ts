@@ -27,7 +27,9 @@ test("check 9: stays of 800 and 1,200 make a total of 2,000", async ({ page, ope
 test("check 12: an overlapping stay is refused, naming the one it clashes with", async ({
   page,
   openAs,
+  errors,
 }) => {
+  errors.allow(/status of 400.*save_stay/);
   const planner = await newPlanner({ today });
   const tripId = await addTrip(planner);
   await openAs(planner, onTrip(tripId));

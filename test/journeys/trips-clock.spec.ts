@@ -36,7 +36,7 @@ test.describe("the evening before a trip, in Los Angeles", () => {
   async function expectLeaveToday(page, days) {
     await page.getByRole("tab", { name: "Balances" }).click();
     await page.getByRole("tab", { name: "Leave" }).click();
-    await expect(page.getByText("Available today").first().locator("..")).toContainText(days);
+    await expect(page.getByRole("group", { name: `Available today: ${days}` })).toBeVisible();
   }
 
   test("at 20:00 it is still planned, with no leave deducted", async ({ page }) => {

@@ -14,12 +14,13 @@ export function ShareTick({ trip, cost }: { trip: Trip; cost: Cost }) {
   if (!share) return null;
 
   const paid = outstandingOf(share) === 0;
+  const nothingToPay = share.amount === 0 && share.paid === 0;
   const toggle = paid ? untick : tick;
   return (
     <Tick
       label={t("payments.tick", { label: cost.label })}
       checked={pending ?? paid}
-      disabled={offline}
+      disabled={offline || nothingToPay}
       onPress={() => pending === null && toggle(trip, cost)}
     />
   );

@@ -10,7 +10,7 @@ import { Segmented } from "@/ui/segmented";
 
 import type { TypedCost } from "./cost-draft";
 import { seatName, seatNames } from "./cost-text";
-import { lateSeats, sharingSeats } from "./split";
+import { keepsPayment, lateSeats, sharingSeats } from "./split";
 
 const ALONE = [
   { value: true, label: t("trips.costs.splitIt") },
@@ -27,7 +27,7 @@ export function SplitField({ trip, cost }: { trip: Trip; cost?: Cost }) {
   const everyoneHint =
     late.length > 0
       ? t("trips.costs.lateHint", { names: seatNames(trip, late) })
-      : t("trips.costs.everyoneHint");
+      : t(keepsPayment(cost, ticks) ? "trips.costs.closedHint" : "trips.costs.everyoneHint");
   const setEveryone = (all: boolean) => field.onChange(all ? null : [trip.seat]);
   const toggle = (seat: Seat) =>
     field.onChange(

@@ -54,12 +54,14 @@ const useStyles = defineStyles((colors) => ({
   bar: {
     position: "absolute",
     zIndex: 1,
+    pointerEvents: "box-none",
     top: 0,
     width: "100%",
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.sm,
   },
   solid: {
+    pointerEvents: "auto",
     backgroundColor: colors.background,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
