@@ -38,6 +38,12 @@ test("a trip names each place once, and only the friends on it", () => {
     ["Tokyo", "2027-04-08", "2027-04-09"],
   );
   expect(friendOutings({ friends, friendTrips: [japan] }, "2027-01-07")).toMatchObject([
-    { start: "2027-04-01", end: "2027-04-09", places: ["Tokyo", "Kyoto"], going: [friends[1]] },
+    {
+      start: "2027-04-01",
+      end: "2027-04-09",
+      daysAway: 84,
+      places: ["Tokyo", "Kyoto"],
+      going: [friends[1]],
+    },
   ]);
 });

@@ -1,9 +1,10 @@
-import { laterOf, monthNumber, type Day, type DaySpan } from "../dates/day";
+import { daysBetween, laterOf, monthNumber, type Day, type DaySpan } from "../dates/day";
 import type { Friend, FriendTrip, Plan } from "../plan";
 import { spanOf } from "./trip-dates";
 
 export interface FriendOuting extends DaySpan {
   trip: FriendTrip;
+  daysAway: number;
   /** In the order they are visited, each once. */
   places: string[];
   going: Friend[];
@@ -21,6 +22,7 @@ export function friendOutings(plan: Pick<Plan, "friends" | "friendTrips">, today
     trip,
     start,
     end,
+    daysAway: daysBetween(today, start),
     places: [...new Set(trip.stays.map(({ place }) => place))],
     going: plan.friends.filter(({ id }) => trip.friendIds.includes(id)),
     opensMonth: months[index] === months[index - 1] ? null : laterOf(start, today),

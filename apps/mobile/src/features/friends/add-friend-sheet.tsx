@@ -22,9 +22,17 @@ import { Face } from "./faces";
 import { useFriendLink } from "./use-friend-link";
 
 const TERMS = [
-  { glyph: Eye, text: t("friends.confirm.youSee") },
-  { glyph: Users, text: t("friends.confirm.theySee") },
-  { glyph: Lock, text: t("friends.confirm.privacy") },
+  { glyph: Eye, title: t("friends.confirm.youSee.title"), text: t("friends.confirm.youSee.text") },
+  {
+    glyph: Users,
+    title: t("friends.confirm.theySee.title"),
+    text: t("friends.confirm.theySee.text"),
+  },
+  {
+    glyph: Lock,
+    title: t("friends.confirm.privacy.title"),
+    text: t("friends.confirm.privacy.text"),
+  },
 ];
 
 const goToFriends = () => router.dismissTo("/friends");

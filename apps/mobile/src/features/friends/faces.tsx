@@ -1,21 +1,23 @@
-import { coverIndex } from "@leeway/core";
+import type { Friend } from "@leeway/core";
 import { View } from "react-native";
 
+import { usePlan } from "@/store/hooks";
 import { Avatar } from "@/ui/avatar";
 import { Row } from "@/ui/layout";
 import { defineStyles } from "@/ui/theme";
-import { DEEP_HUES, RADIUS } from "@/ui/tokens";
+import { RADIUS } from "@/ui/tokens";
 
 const MOST_FACES = 3;
 const RING = 2;
 
-/** The name picks the colour, since it is all that a link tells of its sharer. */
+/** Friends take the hues in turn, by name, which is all that a link tells of its sharer. */
 export function Face({ name, size }: { name: string; size?: number }) {
-  return <Avatar name={name} hue={coverIndex(name, DEEP_HUES.length)} size={size} />;
+  const place = usePlan().friends.findIndex((friend) => friend.name === name);
+  return <Avatar name={name} hue={place + 1} size={size} />;
 }
 
 /** The first few people, overlapping. */
-export function Faces({ people, size }: { people: { id: string; name: string }[]; size: number }) {
+export function Faces({ people, size }: { people: Friend[]; size: number }) {
   const styles = useStyles();
   return (
     <Row style={styles.faces}>

@@ -1,16 +1,21 @@
 import type { Friend, FriendOuting } from "@leeway/core";
-import { StyleSheet } from "react-native";
+import { router } from "expo-router";
+import { View } from "react-native";
 
-import { Cover } from "@/features/photos/cover";
+import { PhotoCard } from "@/features/trips/list/photo-card";
+import { countdownText, dotted } from "@/features/trips/trip-text";
 import { spanText } from "@/i18n/dates";
 import { numberText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 import { useOutlook } from "@/store/hooks";
-import { Column, Panel, Row } from "@/ui/layout";
+import { Row } from "@/ui/layout";
+import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import { SPACE } from "@/ui/tokens";
 
 import { Faces } from "./faces";
+
+const SPACING = { marginBottom: SPACE.md };
 
 function goingText(going: Friend[], withUser: boolean) {
   const names = [...(withUser ? [t("friends.you")] : []), ...going.map(({ name }) => name)];
@@ -19,34 +24,33 @@ function goingText(going: Friend[], withUser: boolean) {
   return t("friends.going", { count, first, second, third, more: numberText(count - 2) });
 }
 
+/** It opens only if the user is on the trip too. */
 export function OutingCard({ outing }: { outing: FriendOuting }) {
   const { trip, places, going } = outing;
   const { today, tripById } = useOutlook();
+  const joined = tripById.has(trip.id);
   const route = places.join(", ");
-  return (
-    <Panel role="article" aria-label={trip.title} style={styles.card}>
-      <Cover trip={trip} style={styles.photo} />
-      <Column gap="sm" style={styles.words}>
-        <Column>
-          <Text variant="heading" numberOfLines={2}>
-            {trip.title}
-          </Text>
-          <Text variant="caption" ink="muted" numberOfLines={3}>
-            {spanText(outing, today)}
-            {route === trip.title ? "" : ` · ${route}`}
-          </Text>
-        </Column>
-        <Row gap="sm">
-          <Faces people={going} size={22} />
-          <Text variant="caption">{goingText(going, tripById.has(trip.id))}</Text>
-        </Row>
-      </Column>
-    </Panel>
+  const card = (
+    <PhotoCard trip={trip} tag={countdownText(outing)}>
+      <Text variant="heading" numberOfLines={2}>
+        {trip.title}
+      </Text>
+      <Text variant="caption" ink="muted" numberOfLines={3}>
+        {dotted(spanText(outing, today), route !== trip.title && route)}
+      </Text>
+      <Row gap="sm" style={{ marginTop: SPACE.xs }}>
+        <Faces people={going} size={24} />
+        <Text variant="caption">{goingText(going, joined)}</Text>
+      </Row>
+    </PhotoCard>
+  );
+  return joined ? (
+    <Tappable onPress={() => router.navigate(`/trip/${trip.id}`)} style={SPACING}>
+      {card}
+    </Tappable>
+  ) : (
+    <View accessible role="article" style={SPACING}>
+      {card}
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: 0, marginBottom: SPACE.md, overflow: "hidden" },
-  photo: { height: 126 },
-  words: { padding: SPACE.md },
-});

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ComponentProps, useState } from "react";
 
 import type { Failure } from "@/data/failure";
 import { SaveFailure } from "@/features/forms/save-failure";
@@ -7,13 +7,12 @@ import { goBack } from "@/features/shell/go-back";
 import { t } from "@/i18n/translate";
 import { useOffline } from "@/store/hooks";
 import { Button } from "@/ui/button";
-import { type Glyph, Icon } from "@/ui/icon";
+import { IconNote } from "@/ui/icon-note";
 import { Column, Row } from "@/ui/layout";
-import { Text } from "@/ui/text";
 
 interface Props {
   /** What saying yes will mean. */
-  terms: { glyph: Glyph; text: string }[];
+  terms: ComponentProps<typeof IconNote>[];
   label: string;
   accept: () => Promise<unknown>;
   onAccepted: () => void;
@@ -31,11 +30,8 @@ export function Consent({ terms, label, accept, onAccepted }: Props) {
   return (
     <>
       <Column gap="md">
-        {terms.map(({ glyph, text }) => (
-          <Row key={text} gap="md" align="flex-start">
-            <Icon glyph={glyph} ink="muted" />
-            <Text>{text}</Text>
-          </Row>
+        {terms.map((term) => (
+          <IconNote key={term.title} {...term} />
         ))}
       </Column>
       <SaveFailure failure={failure} />

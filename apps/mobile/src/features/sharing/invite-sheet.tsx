@@ -1,18 +1,16 @@
 import type { Trip } from "@leeway/core";
-import { useLocalSearchParams } from "expo-router";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share from "lucide-react-native/icons/share";
 import UserLock from "lucide-react-native/icons/user-lock";
 
 import { replaceCode, switchInvite } from "@/data/sharing";
 import { Sheet } from "@/features/shell/sheet";
+import { TripSheet } from "@/features/trips/trip-sheet";
 import { t } from "@/i18n/translate";
 import { shareLink } from "@/platform/share";
-import { useOutlook } from "@/store/hooks";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Column, Row } from "@/ui/layout";
-import { Notice } from "@/ui/notice";
 import { Text } from "@/ui/text";
 
 import { CopyBox } from "./copy-box";
@@ -21,19 +19,14 @@ import { ownsTrip } from "./owns-trip";
 import { askIfSure, WriteButton } from "./write-button";
 
 export function InviteSheet() {
-  const { tripId } = useLocalSearchParams<{ tripId: string }>();
-  const trip = useOutlook().tripById.get(tripId)?.trip;
-  if (!trip) {
-    return (
-      <Sheet title={t("sharing.invite.gone")}>
-        <Notice tone="neutral" title={t("failures.trip_not_found")} />
-      </Sheet>
-    );
-  }
   return (
-    <Sheet title={t("sharing.invite.title", { title: trip.title })}>
-      {trip.inviteActive ? <InviteOn trip={trip} /> : <InviteOff trip={trip} />}
-    </Sheet>
+    <TripSheet title={t("sharing.invite.untitled")} editedBy="member">
+      {({ trip }) => (
+        <Sheet title={t("sharing.invite.title", { title: trip.title })}>
+          {trip.inviteActive ? <InviteOn trip={trip} /> : <InviteOff trip={trip} />}
+        </Sheet>
+      )}
+    </TripSheet>
   );
 }
 
@@ -49,12 +42,9 @@ function InviteOn({ trip }: { trip: Trip }) {
     );
   return (
     <>
-      <Text ink="muted">{t("sharing.invite.explain")}</Text>
       <Column gap="sm">
         <CopyBox kind="code" value={trip.inviteCode} />
         <CopyBox kind="link" value={link} />
-      </Column>
-      <Column gap="sm">
         {ownsTrip(trip) && (
           <Row gap="sm" wrap>
             <WriteButton
@@ -74,12 +64,13 @@ function InviteOn({ trip }: { trip: Trip }) {
             />
           </Row>
         )}
-        <Button
-          glyph={Share}
-          label={t("sharing.invite.share")}
-          onPress={() => shareLink({ link, message })}
-        />
       </Column>
+      <Text ink="muted">{t("sharing.invite.explain")}</Text>
+      <Button
+        glyph={Share}
+        label={t("sharing.invite.share")}
+        onPress={() => shareLink({ link, message })}
+      />
     </>
   );
 }

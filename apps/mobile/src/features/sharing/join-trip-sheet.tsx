@@ -1,3 +1,4 @@
+import { statusOn } from "@leeway/core";
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Lock from "lucide-react-native/icons/lock";
@@ -10,9 +11,11 @@ import { Cover } from "@/features/photos/cover";
 import { Sheet } from "@/features/shell/sheet";
 import { spanText } from "@/i18n/dates";
 import { t } from "@/i18n/translate";
+import { useToday } from "@/store/hooks";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Column } from "@/ui/layout";
+import { Notice } from "@/ui/notice";
 import { showSnack } from "@/ui/snackbar";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/tokens";
@@ -22,13 +25,12 @@ import { Lookup, Waiting } from "./lookup";
 import { useLinkParams } from "./use-link-params";
 
 const TERMS = [
-  { glyph: Wallet, text: t("sharing.join.costs") },
-  { glyph: CalendarDays, text: t("sharing.join.leave") },
-  { glyph: Lock, text: t("sharing.join.privacy") },
+  { glyph: Wallet, title: t("sharing.join.costs.title"), text: t("sharing.join.costs.text") },
+  { glyph: CalendarDays, title: t("sharing.join.leave.title"), text: t("sharing.join.leave.text") },
+  { glyph: Lock, title: t("sharing.join.privacy.title"), text: t("sharing.join.privacy.text") },
 ];
 
-const goToTrip = (tripId: string) =>
-  router.replace({ pathname: "/trip/[tripId]", params: { tripId } });
+const goToTrip = (tripId: string) => router.replace(`/trip/${tripId}`);
 
 export function JoinTripSheet() {
   const { code, by } = useLinkParams();
@@ -52,6 +54,7 @@ export function JoinTripSheet() {
 }
 
 function Offer({ trip, accept }: { trip: InvitedTrip; accept: () => Promise<unknown> }) {
+  const over = statusOn(trip, useToday()) === "past";
   return (
     <>
       <Cover trip={trip} style={{ aspectRatio: 2, borderRadius: RADIUS.lg }} />
@@ -61,6 +64,9 @@ function Offer({ trip, accept }: { trip: InvitedTrip; accept: () => Promise<unkn
         </Text>
         <Text ink="muted">{spanText(trip)}</Text>
       </Column>
+      {over && (
+        <Notice tone="caution" title={t("sharing.join.over")} message={t("sharing.join.overWhy")} />
+      )}
       <Consent
         terms={TERMS}
         label={t("sharing.join.confirm")}

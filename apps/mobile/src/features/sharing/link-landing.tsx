@@ -2,14 +2,12 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 
 import { NotFoundPage } from "@/features/shell/dead-ends";
-import { useAppDispatch } from "@/store/hooks";
+import { useHome } from "@/features/shell/use-home";
+import { useAppDispatch, useAppState } from "@/store/hooks";
 import { linkOpened } from "@/store/pending-link";
-import type { Thunk } from "@/store/state";
 
 import { confirmationOf } from "./links";
 import { useLinkParams } from "./use-link-params";
-
-type Confirmation = ReturnType<typeof confirmationOf>;
 
 export function InviteLanding() {
   const { code, by } = useLinkParams();
@@ -21,21 +19,19 @@ export function FriendLanding() {
   return token ? <Forward to={confirmationOf({ kind: "friend", token })} /> : <NotFoundPage />;
 }
 
-function Forward({ to }: { to: Confirmation }) {
+function Forward({ to }: { to: ReturnType<typeof confirmationOf> }) {
   const dispatch = useAppDispatch();
-  useFocusEffect(useCallback(() => dispatch(follow(to)), [dispatch, to]));
-  return null;
-}
-
-const follow =
-  (confirmation: Confirmation): Thunk =>
-  (dispatch, getState) => {
-    const { account, plan } = getState().synced;
+  const home = useHome();
+  const hasPlan = useAppState((state) => Boolean(state.synced.plan));
+  const follow = useCallback(() => {
     const wasOpen = router.canGoBack();
     // Going back leaves an open app as it was, half-filled form and all, with one set of tabs.
     if (wasOpen) router.back();
-    else router.replace(!account ? "/sign-in" : plan === null ? "/onboarding" : "/");
+    else router.replace(home);
 
-    if (wasOpen && plan) router.push(confirmation);
-    else dispatch(linkOpened(confirmation));
-  };
+    if (wasOpen && hasPlan) router.push(to);
+    else dispatch(linkOpened(to));
+  }, [dispatch, hasPlan, home, to]);
+  useFocusEffect(follow);
+  return null;
+}

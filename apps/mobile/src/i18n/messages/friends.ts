@@ -7,8 +7,7 @@ export const friends = {
   you: "You",
   empty: {
     title: "Share your link to see friends' trips",
-    message:
-      "You see where and when they’re going, and they see the same of you. Never money or leave.",
+    message: "You see each other’s places, dates and photos, never money or leave.",
   },
   noTrips: {
     title: "No trips coming up",
@@ -43,9 +42,18 @@ export const friends = {
   },
   confirm: {
     title: "Add {name} as a friend?",
-    youSee: "You’ll see the title, places, dates and photo of their upcoming trips.",
-    theySee: "They’ll see the same of yours.",
-    privacy: "Neither of you sees the other’s costs, fund or leave.",
+    youSee: {
+      title: "You’ll see their upcoming trips",
+      text: "The title, places, dates and photo of each.",
+    },
+    theySee: {
+      title: "They’ll see yours",
+      text: "Those you plan or join, until either of you ends it.",
+    },
+    privacy: {
+      title: "Money and leave stay private",
+      text: "Friends never see costs, funds or leave.",
+    },
     done: "You and {name} are now friends",
     own: "This is your own link",
     ownMessage: "Send it to someone, and you’ll see each other’s trips once they open it.",

@@ -5,9 +5,9 @@ export const sharing = {
   invite: {
     withCode: "Invite with code",
     title: "Invite to {title}",
-    gone: "Invite",
+    untitled: "Invite",
     explain:
-      "Anyone with the code or link can join, and then sees the trip’s stays and costs. They start with their inviter’s leave days for it.",
+      "Anyone with the code or link can join and see the costs. Those who use your link start with your leave days for this trip.",
     share: "Share invite",
     message:
       "Come along to “{title}”. Join the trip in Leeway:\n{link}\n\nOr tap Join in the app and enter the code {code}",
@@ -59,12 +59,23 @@ export const sharing = {
     unrecognised: "A code has 8 letters and digits. Check it, or paste the whole link.",
   },
   join: {
-    costs: "Your share of its costs counts in your fund, in your own currency.",
-    leave: "You start with your inviter’s leave days, and can change them.",
-    privacy: "Members see your name and shares, never your fund or leave balance.",
+    costs: {
+      title: "You share its costs",
+      text: "Your part counts in your fund, in your own currency.",
+    },
+    leave: {
+      title: "It takes some leave",
+      text: "You start with your inviter’s days, and can change them.",
+    },
+    privacy: {
+      title: "Your plan stays private",
+      text: "Members see your name and shares, never your fund or leave.",
+    },
+    over: "This trip is over",
+    overWhy: "It would go straight to History, where you can’t leave it or change your days.",
     confirm: "Join trip",
     done: "You joined {title}",
-    notFound: "It may have been replaced or switched off. Ask someone on the trip for a new one.",
+    notFound: "It may have been replaced or switched off. Ask for a new one.",
     another: "Enter another code",
   },
   notNow: "Not now",
