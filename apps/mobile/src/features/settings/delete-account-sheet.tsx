@@ -53,6 +53,10 @@ export function DeleteAccountSheet() {
       <TripFates />
       <SaveFailure failure={failure} />
       <Column gap="sm">
+        {!failure && (
+          <Button label={t("settings.deletion.keep")} disabled={busy} onPress={goBack} />
+        )}
+        {/* Last, so that a double tap lands on the question’s Cancel. */}
         <Button
           kind="danger"
           glyph={Trash}
@@ -61,9 +65,6 @@ export function DeleteAccountSheet() {
           disabled={busy || (offline && !interrupted)}
           onPress={confirm}
         />
-        {!failure && (
-          <Button label={t("settings.deletion.keep")} disabled={busy} onPress={goBack} />
-        )}
       </Column>
     </Sheet>
   );
