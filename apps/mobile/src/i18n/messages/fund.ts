@@ -8,7 +8,7 @@ export const fund = {
     noSaving: "No monthly saving",
     afterDue: "{amount} after what is due now",
     welcomeBack: "Back from {trip}?",
-    invitation: "Update your balance, so that the forecast starts from what you really spent.",
+    invitation: "Update your balance to count what you really spent.",
   },
   chart: {
     label: "Fund over the next {months} months",
@@ -55,6 +55,9 @@ export const fund = {
     result: "With these amounts",
     covered: "Free to spend, with every trip covered",
     free: "Free to spend today",
+    short: "Short on {date}, for {trip}",
+    gap: "A gap on {date}, for {trip}",
+    dip: "Below zero on {date}",
     slider: "{label} slider",
     oneOffDate: "Date of the one-off",
     past: "Choose today or a later day.",

@@ -42,8 +42,9 @@ export function FundChart({ forecast, summary }: { forecast: FundForecast; summa
       <Scrubber forecast={forecast} scales={scales} summary={summary}>
         <Svg aria-hidden width={width} height={CHART_HEIGHT}>
           <Axes scales={scales} width={width} currency={currency} />
-          <Lines steps={chart.steps} scales={scales} />
-          <Stems markers={markers} scales={scales} />
+          <Stems markers={markers} scales={scales}>
+            <Lines steps={chart.steps} scales={scales} />
+          </Stems>
         </Svg>
         {markers.map((marker) => (
           <TripMarker key={marker.items[0].trip.id} marker={marker} />

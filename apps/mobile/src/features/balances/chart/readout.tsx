@@ -4,8 +4,10 @@ import { View } from "react-native";
 import { Row } from "@/ui/layout";
 import { Text } from "@/ui/text";
 import type { Ink } from "@/ui/theme";
+import { SPACE, TOUCH_TARGET } from "@/ui/tokens";
 
-const LONG_FIGURE = 11;
+/** Past this many characters a figure is set smaller, to fit a narrow phone. */
+const LONGEST = { besideButton: 9, alone: 13 };
 
 export interface ReadoutProps {
   label: string;
@@ -20,30 +22,26 @@ export interface ReadoutProps {
 
 /** The large figure above the chart. */
 export function Readout({ label, figure, ink, detail, steady, children }: ReadoutProps) {
+  const long = figure.length > (children ? LONGEST.besideButton : LONGEST.alone);
   return (
     <View>
       <Text variant="caption" ink="muted">
         {label}
       </Text>
-      <Row spread wrap style={{ columnGap: 8 }}>
+      <Row spread wrap style={{ columnGap: SPACE.sm }}>
         <Text
           variant="figure"
           ink={ink}
-          tabular
+          tabular={!children}
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[{ lineHeight: 44 }, figure.length > LONG_FIGURE && { fontSize: 26 }]}
+          style={[{ lineHeight: TOUCH_TARGET }, long && { fontSize: 26 }]}
         >
           {figure}
         </Text>
         {children}
       </Row>
-      <Text
-        variant="caption"
-        ink="muted"
-        numberOfLines={steady ? 1 : undefined}
-        ellipsizeMode="middle"
-      >
+      <Text variant="caption" ink="muted" numberOfLines={steady ? 1 : undefined}>
         {detail}
       </Text>
     </View>

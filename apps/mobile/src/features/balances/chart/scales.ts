@@ -10,8 +10,8 @@ import { scaleLinear } from "d3-scale";
 
 /** From the top of the chart: a row of markers, the plot, then the dates. */
 export const PLOT_TOP = 48;
-export const PLOT_BOTTOM = 182;
-export const CHART_HEIGHT = 208;
+export const PLOT_BOTTOM = 196;
+export const CHART_HEIGHT = 220;
 
 const INSET = 5;
 const LEAST_SPAN_IN_UNITS = 100;

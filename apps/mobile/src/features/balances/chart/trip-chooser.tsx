@@ -27,7 +27,7 @@ export function TripChooser({ title, trips, onClose }: Props) {
         data={trips}
         keyExtractor={({ trip }) => trip.id}
         initialNumToRender={15}
-        contentContainerStyle={{ padding: SPACE.lg, paddingTop: 0 }}
+        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }}
         renderItem={({ item: { trip, verdict } }) => (
           <ListRow
             leading={<CoverThumb trip={trip} />}

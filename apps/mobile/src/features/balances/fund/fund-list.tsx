@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { PageList } from "@/features/shell/page-list";
+import { RatesNote } from "@/features/trips/rates-note";
 import { monthText } from "@/i18n/dates";
 import { t } from "@/i18n/translate";
 import { useOffline, useOutlook } from "@/store/hooks";
@@ -45,6 +46,7 @@ export function FundList({ header, onTry }: { header: ReactElement; onTry: () =>
             <UpdateInvitation />
             <FundChart forecast={fund} summary={<TodaySummary />} />
             <VerdictNotice onTry={onTry} />
+            <RatesNote />
           </Column>
           <Troubles forecast={fund} />
           <SinceUpdate />

@@ -1,11 +1,12 @@
 import type { FundForecast, Outlook } from "@leeway/core";
 
+import { dateText } from "@/i18n/dates";
 import { moneyText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 
 import { UNKNOWN_FIGURE } from "../chart/day-reading";
 import type { ReadoutProps } from "../chart/readout";
-import { troubleText, troubleTone } from "../fund/verdict-text";
+import { troubleTone } from "../fund/verdict-text";
 
 /** The whole plan's verdict, as the figure above the chart. */
 export function trialReading({ verdict, trips }: FundForecast, outlook: Outlook): ReadoutProps {
@@ -25,7 +26,10 @@ export function trialReading({ verdict, trips }: FundForecast, outlook: Outlook)
         label,
         figure: moneyText(-verdict.amount, outlook.currency),
         ink: troubleTone(verdict),
-        detail: troubleText(verdict, outlook),
+        detail: t(`fund.trial.${verdict.kind}`, {
+          date: dateText(verdict.date, outlook.today),
+          trip: verdict.kind === "dip" ? "" : verdict.trip.title,
+        }),
       };
   }
 }
