@@ -1,5 +1,4 @@
 import type { Trip } from "@leeway/core";
 import { router } from "expo-router";
 
-export const goToTrip = ({ id }: Trip) =>
-  router.push({ pathname: "/trip/[tripId]", params: { tripId: id } });
+export const goToTrip = ({ id }: Trip) => router.navigate(`/trip/${id}`);

@@ -81,6 +81,7 @@ export const fund = {
     saving: "Monthly saving",
     wasDue: "was due {date}",
     budget: "Rest of the budget",
+    inAll: "{amount} in all",
     withBudgets: "{amount} with budgets",
   },
   since: {
@@ -118,6 +119,7 @@ export const fund = {
   },
   update: {
     title: "Update balance",
+    short: "Update",
     overdue: "Which of these have you already paid?",
     overdueHint: "Those you tick are marked as paid. The rest still come out of the new balance.",
     all: "All of them",

@@ -16,7 +16,7 @@ import { Scrubber } from "./scrubber";
 import { Stems } from "./stems";
 import { TripMarker } from "./trip-marker";
 
-const AXIS_LETTER_WIDTH = 7;
+const AXIS_LETTER_WIDTH = 8;
 
 export function FundChart({ forecast, summary }: { forecast: FundForecast; summary: ReactNode }) {
   const { currency } = useOutlook();
@@ -26,16 +26,12 @@ export function FundChart({ forecast, summary }: { forecast: FundForecast; summa
   const width = measured || Math.min(screen.width, COLUMN_WIDTH) - 2 * SPACE.lg;
 
   const { chart } = forecast;
-  const vertical = amountScale(chart, minorPerUnit(currency));
+  const trips = forecast.trips.filter((trip) => trip.judgedOn <= chart.end);
+  const vertical = amountScale(chart, minorPerUnit(currency), trips.length > 0);
   const letters = vertical.amounts.map((amount) => axisAmountText(amount, currency).length);
   const gutter = Math.max(...letters) * AXIS_LETTER_WIDTH + SPACE.sm;
   const scales = { ...vertical, ...timeScale(chart, width - gutter) };
-  const markers = layOutMarkers(
-    forecast.trips.filter((trip) => trip.judgedOn <= chart.end),
-    (trip) => scales.x(trip.judgedOn),
-    width,
-    TOUCH_TARGET,
-  );
+  const markers = layOutMarkers(trips, (trip) => scales.x(trip.judgedOn), width, TOUCH_TARGET);
 
   return (
     <View onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}>

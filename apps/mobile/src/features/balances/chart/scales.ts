@@ -18,9 +18,9 @@ const LEAST_SPAN_IN_UNITS = 100;
 const ROOM_FOR_TODAY = 54;
 
 /** `unit` is one pound, dollar or yen. A flat line at zero still gets an axis of whole amounts. */
-export function amountScale({ lowest, highest }: ChartSeries, unit: Minor) {
+export function amountScale({ lowest, highest }: ChartSeries, unit: Minor, hasMarkers = true) {
   const top = Math.max(highest, lowest + LEAST_SPAN_IN_UNITS * unit);
-  const y = scaleLinear([lowest, top], [PLOT_BOTTOM - INSET, PLOT_TOP]);
+  const y = scaleLinear([lowest, top], [PLOT_BOTTOM - INSET, hasMarkers ? PLOT_TOP : 3 * INSET]);
   return { y: (amount: Minor) => y(amount), amounts: y.ticks(4) };
 }
 

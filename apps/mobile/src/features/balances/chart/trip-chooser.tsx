@@ -1,5 +1,5 @@
 import { spanOf, type TripFunding } from "@leeway/core";
-import { FlatList, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { CoverThumb } from "@/features/photos/cover";
 import { VerdictBadge } from "@/features/trips/verdict";
@@ -10,6 +10,7 @@ import { Overlay } from "@/ui/overlay";
 import { SheetHeading } from "@/ui/sheet-heading";
 import { SPACE } from "@/ui/tokens";
 
+import { FirstFew } from "../first-few";
 import { goToTrip } from "../go-to-trip";
 
 interface Props {
@@ -23,28 +24,27 @@ export function TripChooser({ title, trips, onClose }: Props) {
   return (
     <Overlay label={title} onClose={onClose}>
       <SheetHeading title={title} onClose={onClose} />
-      <FlatList
-        data={trips}
-        keyExtractor={({ trip }) => trip.id}
-        initialNumToRender={15}
-        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }}
-        renderItem={({ item: { trip, verdict } }) => (
-          <ListRow
-            leading={<CoverThumb trip={trip} />}
-            title={trip.title}
-            detail={spanText(spanOf(trip.stays), today)}
-            trailing={
-              <View style={{ maxWidth: "48%", marginStart: SPACE.sm }}>
-                <VerdictBadge verdict={verdict} />
-              </View>
-            }
-            onPress={() => {
-              onClose();
-              goToTrip(trip);
-            }}
-          />
-        )}
-      />
+      <ScrollView contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }}>
+        <FirstFew items={trips} first={40}>
+          {({ trip, verdict }) => (
+            <ListRow
+              key={trip.id}
+              leading={<CoverThumb trip={trip} />}
+              title={trip.title}
+              detail={spanText(spanOf(trip.stays), today)}
+              trailing={
+                <View style={{ maxWidth: "48%", marginStart: SPACE.sm }}>
+                  <VerdictBadge verdict={verdict} />
+                </View>
+              }
+              onPress={() => {
+                onClose();
+                goToTrip(trip);
+              }}
+            />
+          )}
+        </FirstFew>
+      </ScrollView>
     </Overlay>
   );
 }

@@ -11,4 +11,5 @@ export const tripColour = (funding: TripFunding, colors: Colors) =>
   isShort(funding) ? colors.danger : hueOf(colors.hues, funding.trip.hue);
 
 /** The trip whose photo and colour a marker wears. One that is short is never hidden. */
-export const faceOf = ({ items }: Marker<TripFunding>) => items.find(isShort) ?? items[0];
+export const faceOf = ({ items }: Marker<TripFunding>) =>
+  items.find(isShort) ?? items[Math.floor(items.length / 2)]!;

@@ -12,7 +12,7 @@ import { Text } from "@/ui/text";
 import { SPACE } from "@/ui/tokens";
 
 import { FundChart } from "../chart/fund-chart";
-import { FirstFew } from "./first-few";
+import { FirstFew } from "../first-few";
 import { LedgerRow } from "./ledger-row";
 import { SinceUpdate } from "./since-update";
 import { TodaySummary, UpdateInvitation } from "./today-summary";

@@ -11,7 +11,7 @@ import { ListRow } from "@/ui/list-row";
 
 import { goToTrip } from "../go-to-trip";
 import { OneOffRow } from "./one-off-row";
-import { runningText, shareWords, signedValue } from "./row-words";
+import { budgetDetail, runningText, shareWords, signedValue } from "./row-words";
 
 /** Something that will move the fund, with where it leaves each line of the chart. */
 export function LedgerRow({ line }: { line: LedgerLine }) {
@@ -52,12 +52,8 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
         <ListRow
           leading={<Icon glyph={CircleDashed} ink="muted" />}
           title={t("fund.ledger.budget")}
-          detail={`${movement.stay.place} · ${date}`}
-          {...(movement.amount === null &&
-          movement.rest !== null &&
-          movement.trip.members.length === 1
-            ? signedValue(-movement.rest, movement.stay.currency)
-            : signedValue(movement.amount, currency))}
+          detail={budgetDetail(movement, outlook)}
+          {...signedValue(movement.amount, currency)}
           valueInk="muted"
           {...running}
           onPress={() => goToTrip(movement.trip)}

@@ -9,13 +9,12 @@ import { AmountField, ChoiceField, DateField, TextField } from "@/features/forms
 import { FormSheet } from "@/features/forms/form-sheet";
 import { amountRule, dateRule, textRule } from "@/features/forms/rules";
 import { useEditor } from "@/features/forms/use-editor";
-import { Sheet } from "@/features/shell/sheet";
+import { ClosedSheet } from "@/features/trips/trip-sheet";
 import { typedAmount } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 import { ask } from "@/platform/ask";
 import { useOutlook, usePlan } from "@/store/hooks";
 import { FieldRow } from "@/ui/field";
-import { Notice } from "@/ui/notice";
 
 const SIGNS = [
   { value: 1, label: t("fund.oneOff.in") },
@@ -31,11 +30,7 @@ export function OneOffSheet() {
   const [entry] = useState(entries.find(({ id, kind }) => id === entryId && kind === "one-off"));
 
   if (entryId && !entry) {
-    return (
-      <Sheet title={t("fund.oneOff.edit")}>
-        <Notice tone="neutral" title={t("fund.oneOff.gone")} />
-      </Sheet>
-    );
+    return <ClosedSheet title={t("fund.oneOff.edit")} reason={t("fund.oneOff.gone")} />;
   }
   const needed =
     forFix && fix?.oneOffBy

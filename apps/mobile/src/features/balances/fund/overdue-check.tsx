@@ -6,7 +6,7 @@ import { ListRow } from "@/ui/list-row";
 import { Text } from "@/ui/text";
 import { Tick } from "@/ui/tick";
 
-import { FirstFew } from "./first-few";
+import { FirstFew } from "../first-few";
 import { shareWords } from "./row-words";
 
 interface Props {

@@ -1,4 +1,11 @@
-import type { Converted, CurrencyCode, LedgerLine, Outlook, ShareMovement } from "@leeway/core";
+import type {
+  BudgetMovement,
+  Converted,
+  CurrencyCode,
+  LedgerLine,
+  Outlook,
+  ShareMovement,
+} from "@leeway/core";
 
 import { dateText } from "@/i18n/dates";
 import { moneyText, signedMoneyText } from "@/i18n/numbers";
@@ -39,4 +46,13 @@ export function shareWords(share: ShareMovement, { currency, today }: Outlook) {
     detail: details.join(" · "),
     value: amount === null ? moneyText(-outstanding, cost.currency) : moneyText(amount, currency),
   };
+}
+
+/** Gives the whole rest too, where it is shared or in another currency. */
+export function budgetDetail({ trip, stay, date, rest }: BudgetMovement, outlook: Outlook) {
+  const details = [stay.place, dateText(date, outlook.today)];
+  if (rest !== null && (trip.members.length > 1 || stay.currency !== outlook.currency)) {
+    details.push(t("fund.ledger.inAll", { amount: moneyText(rest, stay.currency) }));
+  }
+  return details.join(" · ");
 }

@@ -10,7 +10,7 @@ import { Icon } from "@/ui/icon";
 import { ListRow } from "@/ui/list-row";
 import { SectionHeading } from "@/ui/section-heading";
 
-import { FirstFew } from "./first-few";
+import { FirstFew } from "../first-few";
 import { OneOffRow } from "./one-off-row";
 import { PaymentRow } from "./payment-row";
 import { signedValue } from "./row-words";

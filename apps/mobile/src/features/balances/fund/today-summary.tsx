@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import House from "lucide-react-native/icons/house";
+import { useWindowDimensions } from "react-native";
 
 import { dateText } from "@/i18n/dates";
 import { moneyText, signedMoneyText } from "@/i18n/numbers";
@@ -8,14 +9,21 @@ import { useOffline, useOutlook, usePlan } from "@/store/hooks";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { Text } from "@/ui/text";
+import { COLUMN_WIDTH, SPACE } from "@/ui/tokens";
 
 import { Readout } from "../chart/readout";
+
+const DIGIT_WIDTH = 20;
+const BUTTON_AND_MARGINS = 170;
 
 export function TodaySummary() {
   const { fund, currency, today } = useOutlook();
   const { openingDate } = usePlan().fund;
   const offline = useOffline();
+  const { width } = useWindowDimensions();
   const { inFundToday, projectedToday, monthlySaving } = fund;
+  const figure = moneyText(inFundToday, currency);
+  const roomy = figure.length * DIGIT_WIDTH + BUTTON_AND_MARGINS <= Math.min(width, COLUMN_WIDTH);
   const saving =
     monthlySaving === 0
       ? t("fund.today.noSaving")
@@ -27,19 +35,24 @@ export function TodaySummary() {
     <>
       <Readout
         label={t("fund.today.title")}
-        figure={moneyText(inFundToday, currency)}
+        figure={figure}
         ink={inFundToday < 0 ? "danger" : "text"}
         detail={`${t("fund.today.updated", { date: dateText(openingDate, today) })} · ${saving}`}
       >
         <Button
           kind="outline"
-          label={t("fund.update.title")}
+          label={t(roomy ? "fund.update.title" : "fund.update.short")}
+          aria-label={t("fund.update.title")}
           disabled={offline}
           onPress={() => router.push("/update-balance")}
         />
       </Readout>
       {projectedToday !== null && projectedToday !== inFundToday && (
-        <Text variant="label" ink={projectedToday < 0 ? "danger" : "text"} style={{ marginTop: 4 }}>
+        <Text
+          variant="label"
+          ink={projectedToday < 0 ? "danger" : "text"}
+          style={{ marginTop: SPACE.xs }}
+        >
           {t("fund.today.afterDue", { amount: moneyText(projectedToday, currency) })}
         </Text>
       )}

@@ -14,7 +14,7 @@ import { SectionHeading } from "@/ui/section-heading";
 import { SPACE } from "@/ui/tokens";
 
 import { goToTrip } from "../go-to-trip";
-import { FirstFew } from "./first-few";
+import { FirstFew } from "../first-few";
 
 export function Troubles({ forecast: { shortfalls, gaps } }: { forecast: FundForecast }) {
   return (
@@ -80,7 +80,7 @@ function GapRow({ gap }: { gap: Gap }) {
                 params: { tripId: trip.id, budgetOf: cause.stay.id },
               })
             }
-            style={{ marginStart: SPACE.md, maxWidth: "35%" }}
+            style={{ marginStart: SPACE.md, maxWidth: "27%" }}
           />
         )
       }

@@ -16,7 +16,7 @@ export function VerdictNotice({ onTry }: { onTry: () => void }) {
   const outlook = useOutlook();
   const offline = useOffline();
   const { verdict, fix } = outlook.fund;
-  const tryButton = <Button kind="outline" label={t("fund.trial.title")} onPress={onTry} />;
+  const tryButton = <Button grow kind="outline" label={t("fund.trial.title")} onPress={onTry} />;
 
   if (verdict.kind === "waiting") {
     return (
