@@ -60,19 +60,19 @@ test("a one-off is added, edited and removed", async ({ page, openAs, errors }) 
   await button(page, "Add one-off").click();
   await page.getByLabel("Label").fill("Tax");
   await page.getByLabel("Amount").fill("250,50");
-  await page.getByLabel("Date").fill("2027-01-02");
+  await page.getByLabel("Date", { exact: true }).fill("2027-01-02");
   errors.allow(/save_one_off/);
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toContainText(
     "Your balance of 7 Jan 2027 already includes",
   );
   await expectAccessible(page);
-  await page.getByLabel("Date").fill("2027-02-15");
+  await page.getByLabel("Date", { exact: true }).fill("2027-02-15");
   await button(page, "Save").click();
 
   await button(page, "Tax One-off · 15 Feb +£250.50 £1,450.50").click();
   await page.getByRole("radio", { name: "Money out" }).click();
-  await page.getByLabel("Date").fill(today);
+  await page.getByLabel("Date", { exact: true }).fill(today);
   const link = page.url();
   await button(page, "Save").click();
   await expect(readout(page)).toContainText("£749.50");

@@ -41,7 +41,7 @@ test("a one-off in the fix opens its form, filled in", async ({ page, openAs }) 
 
   await button(page, "Pay in £300").click();
   await expect(page.getByLabel("Amount")).toHaveValue("300");
-  await expect(page.getByLabel("Date")).toHaveValue("2027-01-20");
+  await expect(page.getByLabel("Date", { exact: true })).toHaveValue("2027-01-20");
   await button(page, "Save").click();
   await expect(page.getByText("Every trip is covered", { exact: true })).toBeVisible();
   await expect(button(page, "Top-up One-off · 20 Jan +£300 £1,300")).toBeVisible();

@@ -42,7 +42,7 @@ export function TodaySummary() {
         <Button
           kind="outline"
           label={t(roomy ? "fund.update.title" : "fund.update.short")}
-          aria-label={t("fund.update.title")}
+          aria-label={roomy ? undefined : t("fund.update.title")}
           disabled={offline}
           onPress={() => router.push("/update-balance")}
         />

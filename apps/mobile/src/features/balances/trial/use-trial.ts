@@ -26,7 +26,9 @@ function useOutlookWithout(plan: Plan, entryId: string) {
 export function useTrial(onApplied: () => void) {
   const plan = usePlan();
   const [id] = useState(randomUUID);
-  const [savingBefore] = useState(plan.fund.monthlySaving);
+  // An attempt that fails halfway has already changed the plan's saving.
+  const [savingAtFirstAttempt, setSavingAtFirstAttempt] = useState<number>();
+  const savingBefore = savingAtFirstAttempt ?? plan.fund.monthlySaving;
   const { base, landed } = useOutlookWithout(plan, id);
   const { currency, today } = base;
   const { run } = useWrite();
@@ -45,6 +47,7 @@ export function useTrial(onApplied: () => void) {
       z.object({ ...rules, date: rules.oneOff.safeParse(oneOff).data ? rules.date : z.string() }),
     // Each write sets a value outright, so sending both again doubles nothing.
     async save({ monthlySaving, oneOff: amount, date }) {
+      setSavingAtFirstAttempt(savingBefore);
       if (monthlySaving !== plan.fund.monthlySaving) await saveMonthly(monthlySaving);
       const label = t(amount > 0 ? "fund.oneOff.paidIn" : "fund.oneOff.takenOut");
       if (amount !== 0) await saveOneOff({ id, date, amount, label });
