@@ -7,6 +7,7 @@ import {
   checkbox,
   choose,
   dialog,
+  expectFigure,
   fill,
   inFund,
   onTrip,
