@@ -42,7 +42,8 @@ test("each year adds up, shares a trip with the next and carries up to the limit
 
   await expect(page.getByRole("heading", { name: "1 Jan – 31 Dec 2027" })).toBeVisible();
   await expect(rowOf(page, "Earlier leave year")).toBeDisabled();
-  await expectDays(page, "Available today: 26.5 days, +25 days on 1 Jan 2028");
+  await expectDays(page, "Available today: 26.5 days");
+  await expect(page.getByText("+25 days on 1 Jan 2028")).toBeVisible();
   await expect(rowOf(page, "Rome")).toHaveAccessibleName("Rome 7–11 Jun 10 days 16.5 left");
   await expect(rowOf(page, "Lapland")).toHaveAccessibleName(/part of 7 days 5 days 11.5 left/);
   await expect(page.getByText("9.5 days will be lost on 31 Dec")).toBeVisible();
@@ -71,7 +72,9 @@ test("monthly leave warns of days not earned yet, and of an overbooked year", as
   const planner = await newPlanner({ today, annual_days: 24, earned_per_month: 2 });
   await addTrip(planner, { start_date: "2027-02-08", end_date: "2027-02-12" });
   await openAs(planner, onLeave);
-  await expectDays(page, "Available today: 0 days, +2 days on 1 Feb");
+  await expectDays(page, "Available today: 0 days");
+  await expect(page.getByText("+2 days on 1 Feb")).toBeVisible();
+  await expect(rowOf(page, "Rome")).toHaveAccessibleName(/not earned yet 5 days −3 left/);
   await expectDays(page, "Left on 31 Dec: 19 days");
   await expect(page.getByText("Rome needs 3 days not earned yet")).toBeVisible();
   await expect(page.getByText("Overbooked")).toHaveCount(0);

@@ -38,7 +38,7 @@ test("a new currency shows the converted fund before it is saved", async ({ page
   await expect(rowOf(page, "Monthly saving")).toContainText("€233.05");
 });
 
-test("with no rates, a new currency shows no converted amount", async ({ page, openAs }) => {
+test("with no rates, a new currency can't be saved", async ({ page, openAs }) => {
   // The one snapshot is shared by every test, so it is only withheld from this device.
   await page.route("**/rpc/get_plan", async (route) => {
     const response = await route.fetch();
@@ -49,6 +49,8 @@ test("with no rates, a new currency shows no converted amount", async ({ page, o
   await choose(page, "Currency", "EUR");
   await expect(page.getByText("Waiting for exchange rates")).toBeVisible();
   await expect(page.getByRole("dialog")).not.toContainText("€");
+  await press(page, "Convert to EUR");
+  await expect(page.getByText("Try again once they have arrived.")).toBeVisible();
 });
 
 test("a new allowance or limit leaves what was carried into this year", async ({

@@ -8,6 +8,7 @@ import { t } from "@/i18n/translate";
 import { EmptyState } from "@/ui/empty-state";
 import { Text } from "@/ui/text";
 import { useColors } from "@/ui/theme";
+import { SPACE } from "@/ui/tokens";
 
 import { PackageRow } from "./package-row";
 
@@ -35,6 +36,7 @@ export function LicencesPage() {
             <Text ink="muted">{t("about.licences.intro")}</Text>
           </>
         }
+        ListHeaderComponentStyle={{ marginBottom: SPACE.sm }}
         ListEmptyComponent={
           failed ? (
             <EmptyState

@@ -1,4 +1,11 @@
-import { convertFund, CURRENCY_CODES, type Fund, fundToday, type Minor } from "@leeway/core";
+import {
+  convertFund,
+  CURRENCY_CODES,
+  type CurrencyCode,
+  type Fund,
+  fundToday,
+  type Minor,
+} from "@leeway/core";
 import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
@@ -18,15 +25,19 @@ import { Text } from "@/ui/text";
 export function HomeCurrencySheet() {
   const { profile, fund, rates } = usePlan();
   const today = useToday();
+  const fundIn = (currency: CurrencyCode) => convertFund(fund, profile.currency, currency, rates);
   const editor = useEditor({
     defaults: { currency: profile.currency },
-    schema: () => z.object({ currency: z.enum(CURRENCY_CODES) }),
+    schema: () =>
+      z.object({
+        currency: z.enum(CURRENCY_CODES).check(z.refine(fundIn, t("failures.no_rates"))),
+      }),
     save: ({ currency }) => changeHomeCurrency(currency),
     fieldFor: { no_rates: "currency", amount_limit: "currency" },
   });
   const currency = useWatch({ control: editor.control, name: "currency" });
   const changed = currency !== profile.currency;
-  const converted = convertFund(fund, profile.currency, currency, rates);
+  const converted = fundIn(currency);
 
   const comparison = (title: string, amountIn: (fund: Fund) => Minor) =>
     converted && (

@@ -14,11 +14,11 @@ export const leave = {
   nothingBooked: "Nothing is booked yet. Each trip’s days show here, with what is left after it.",
   planTrip: "Plan a trip",
   left: "{number} left",
-  notEarned: "{number} not earned yet",
+  notEarned: "{dates} · not earned yet",
   partOfTrip: "{dates} · part of {days}",
   warnings: {
     overbooked: "Overbooked by {days}",
-    overbookedWhy: "Take fewer days, or the year from {date} starts that much short.",
+    overbookedWhy: "Take fewer days, or the next leave year starts that much short.",
     notEarned: "{name} needs {days} not earned yet",
     notEarnedWhy:
       "It starts on {date}, before you have earned enough.{others, plural, =0 {} one { So does one more booking.} other { So do # more bookings.}}",

@@ -21,14 +21,14 @@ export function LeaveRow({ line }: { line: LeaveLine }) {
   const { hues } = useColors();
   const { today, tripById, leave } = useOutlook();
   const gained = line.days > 0;
+  const warned = (dates: string) => (line.notEarned ? t("leave.notEarned", { dates }) : dates);
   const figures: ListRowProps = {
     title: nameOfLine(line),
     value: gained ? `+${daysText(line.days)}` : daysText(-line.days),
     valueInk: gained ? "good" : "text",
-    valueDetail: line.notEarned
-      ? t("leave.notEarned", { number: numberText(-line.left) })
-      : t("leave.left", { number: numberText(line.left) }),
+    valueDetail: t("leave.left", { number: numberText(line.left) }),
     valueDetailInk: line.notEarned ? "caution" : "muted",
+    detailInk: line.notEarned ? "caution" : "muted",
     disabled: useOffline(),
   };
 
@@ -36,7 +36,7 @@ export function LeaveRow({ line }: { line: LeaveLine }) {
     return (
       <ListRow
         {...figures}
-        detail={dateText(line.date, today)}
+        detail={warned(dateText(line.date, today))}
         leading={
           <View style={styles.tile}>
             <Icon glyph={gained ? CalendarPlus : CalendarMinus} ink="muted" />
@@ -54,11 +54,11 @@ export function LeaveRow({ line }: { line: LeaveLine }) {
   return (
     <ListRow
       {...figures}
-      detail={
+      detail={warned(
         whole && leave.linesOfTrip(tripId).length > 1
           ? t("leave.partOfTrip", { dates, days: daysText(whole.leaveDays) })
-          : dates
-      }
+          : dates,
+      )}
       dot={hueOf(hues, line.trip.hue)}
       leading={<CoverThumb trip={line.trip} />}
       onPress={whole?.status === "past" ? undefined : edit}

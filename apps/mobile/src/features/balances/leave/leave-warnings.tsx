@@ -1,4 +1,4 @@
-import { type LeaveYear, shiftDays } from "@leeway/core";
+import type { LeaveYear } from "@leeway/core";
 import Hourglass from "lucide-react-native/icons/hourglass";
 
 import { dateText } from "@/i18n/dates";
@@ -19,7 +19,7 @@ export function LeaveWarnings({ year }: { year: LeaveYear }) {
         <Notice
           tone="caution"
           title={t("leave.warnings.overbooked", { days: daysText(overbooked) })}
-          message={t("leave.warnings.overbookedWhy", { date: dateText(shiftDays(year.end, 1)) })}
+          message={t("leave.warnings.overbookedWhy")}
         />
       )}
       {tooEarly && (

@@ -25,7 +25,7 @@ export function LeaveYearArrows({ year, yearsAhead, onChange }: Props) {
         disabled={yearsAhead === 0}
         onPress={() => onChange(yearsAhead - 1)}
       />
-      <Text variant="strong" level={2} align="center" aria-live="polite">
+      <Text variant="strong" level={2} align="center" aria-live="polite" style={styles.dates}>
         {spanText(year)}
       </Text>
       <IconButton
@@ -38,4 +38,7 @@ export function LeaveYearArrows({ year, yearsAhead, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ row: { marginHorizontal: -SPACE.md } });
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACE.md },
+  dates: { letterSpacing: -0.3 },
+});
