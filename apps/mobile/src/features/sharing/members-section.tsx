@@ -8,6 +8,7 @@ import { Column } from "@/ui/layout";
 import { ListRow } from "@/ui/list-row";
 import { SectionHeading } from "@/ui/section-heading";
 import { showSnack } from "@/ui/snackbar";
+import { SPACE } from "@/ui/tokens";
 
 import { askToLeave } from "./ask-to-leave";
 import { InviteButton } from "./invite-button";
@@ -47,6 +48,7 @@ function WayOut({ trip, member: { name, seat } }: { trip: Trip; member: Member }
           goBack();
           showSnack(t("sharing.leave.done", { title }));
         }}
+        style={{ marginStart: SPACE.md }}
       />
     );
   }

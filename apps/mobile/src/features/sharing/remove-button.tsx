@@ -1,5 +1,6 @@
 import { t } from "@/i18n/translate";
 import { showSnack } from "@/ui/snackbar";
+import { SPACE } from "@/ui/tokens";
 
 import { askIfSure, WriteButton } from "./write-button";
 
@@ -21,6 +22,7 @@ export function RemoveButton({ name, question, consequence, request }: Props) {
       askFirst={() => askIfSure(question, consequence, label)}
       request={request}
       onDone={() => showSnack(t("sharing.remove.done", { name }))}
+      style={{ marginStart: SPACE.md }}
     />
   );
 }

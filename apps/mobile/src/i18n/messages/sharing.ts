@@ -7,7 +7,7 @@ export const sharing = {
     title: "Invite to {title}",
     untitled: "Invite",
     explain:
-      "Anyone with the code or link can join and see the costs. Those who use your link start with your leave days for this trip.",
+      "Anyone with these can join and see the costs. Your link starts them on your leave days.",
     share: "Share invite",
     message:
       "Come along to “{title}”. Join the trip in Leeway:\n{link}\n\nOr tap Join in the app and enter the code {code}",
@@ -65,7 +65,7 @@ export const sharing = {
     },
     leave: {
       title: "It takes some leave",
-      text: "You start with your inviter’s days, and can change them.",
+      text: "The same days as your inviter, until you edit them.",
     },
     privacy: {
       title: "Your plan stays private",

@@ -1,0 +1,31 @@
+// Steps that the journeys about invites, members and friends have in common.
+import type { Locator, Page } from "@playwright/test";
+import { expect } from "./journey";
+import { TODAY } from "./plans";
+import { button } from "./trip-screens";
+
+export const now = `${TODAY}T09:00:00Z`;
+
+/** Presses a control that copies, and returns what it copied. */
+export async function copiedBy(control: Locator) {
+  const page = control.page();
+  const clipboard = () => page.evaluate<string>("navigator.clipboard.readText()");
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.evaluate("navigator.clipboard.writeText('')");
+  await control.click();
+  await expect.poll(clipboard).not.toBe("");
+  return clipboard();
+}
+
+export async function submitInvitation(page: Page, text: string) {
+  await page.getByRole("textbox").fill(text);
+  await button(page, "Continue").click();
+}
+
+/** From the Trips tab to the trip's own page. */
+export async function joinWith(page: Page, text: string) {
+  await button(page, "Join").click();
+  await submitInvitation(page, text);
+  await button(page, "Join trip").click();
+  await expect(page).toHaveURL(/\/trip\//);
+}
