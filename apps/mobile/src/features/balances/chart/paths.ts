@@ -1,31 +1,36 @@
-import type { FundStep, Minor } from "@leeway/core";
+import type { FundStep } from "@leeway/core";
 import { area, line } from "d3-shape";
 
 import type { Scales } from "./scales";
 
 interface Corner {
   x: number;
-  amount: Minor;
+  y: number;
   below: boolean;
 }
 
 type Axes = Pick<Scales, "x" | "y">;
 
+/** Keeps edges sharp, and paths short enough to redraw under a slider. */
+const toHalfPoint = (place: number) => Math.round(place * 2) / 2;
+
 /** A stepped line up to the first missing rate, cut in two wherever it crosses zero. */
 function cornersOf(steps: readonly FundStep[], which: "balance" | "withBudgets", axes: Axes) {
   const corners: Corner[] = [];
+  const zero = toHalfPoint(axes.y(0));
   let last: Corner | undefined;
   for (const step of steps) {
-    const x = axes.x(step.date);
+    const x = toHalfPoint(axes.x(step.date));
     const amount = step[which];
-    if (last) corners.push({ x, amount: last.amount, below: last.below });
+    if (last) corners.push({ x, y: last.y, below: last.below });
     if (amount === null) break;
 
     const below = amount < 0;
     if (last && last.below !== below) {
-      corners.push({ x, amount: 0, below: last.below }, { x, amount: 0, below });
+      corners.push({ x, y: zero, below: last.below }, { x, y: zero, below });
     }
-    if (amount !== last?.amount) corners.push((last = { x, amount, below }));
+    const y = toHalfPoint(axes.y(amount));
+    if (y !== last?.y || below !== last.below) corners.push((last = { x, y, below }));
   }
   return corners;
 }
@@ -44,14 +49,14 @@ export function chartPaths(steps: readonly FundStep[], axes: Axes) {
   const balance = cornersOf(steps, "balance", axes);
   const budgets = budgetCorners(steps, axes);
   const x = (corner: Corner) => corner.x;
-  const y = (corner: Corner) => axes.y(corner.amount);
+  const y = (corner: Corner) => corner.y;
 
   function side(below: boolean) {
     const onSide = (corner: Corner) => corner.below === below;
     const stroke = line(x, y).defined(onSide);
     return {
       line: stroke(balance) ?? "",
-      fill: area(x, axes.y(0), y).defined(onSide)(balance) ?? "",
+      fill: area(x, toHalfPoint(axes.y(0)), y).defined(onSide)(balance) ?? "",
       budgets: stroke(budgets) ?? "",
     };
   }
