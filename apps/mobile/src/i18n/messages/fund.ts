@@ -82,7 +82,7 @@ export const fund = {
     wasDue: "was due {date}",
     budget: "Rest of the budget",
     inAll: "{amount} in all",
-    withBudgets: "{amount} with budgets",
+    withBudgets: "with budgets",
   },
   since: {
     title: "Since your last update",

@@ -28,7 +28,7 @@ export function Readout({ label, figure, ink, detail, steady, children }: Readou
       <Text variant="caption" ink="muted">
         {label}
       </Text>
-      <Row spread wrap style={{ columnGap: SPACE.sm }}>
+      <Row spread wrap style={{ columnGap: SPACE.sm, marginBottom: 2 }}>
         <Text
           variant="figure"
           ink={ink}

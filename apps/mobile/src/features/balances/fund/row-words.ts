@@ -13,6 +13,9 @@ import { t } from "@/i18n/translate";
 
 import { UNKNOWN_FIGURE } from "../chart/day-reading";
 
+/** Past this many characters, words beside an amount would squeeze the row's title. */
+const LONG_AMOUNT = 7;
+
 /** Money in is green. */
 export const signedValue = (amount: Converted, currency: CurrencyCode) =>
   ({
@@ -28,7 +31,10 @@ export function runningText(
   const lines = [];
   if (balance !== null && movement.kind !== "budget") lines.push(moneyText(balance, currency));
   if (withBudgets !== null && withBudgets !== balance) {
-    lines.push(t("fund.ledger.withBudgets", { amount: moneyText(withBudgets, currency) }));
+    const amount = moneyText(withBudgets, currency);
+    lines.push(
+      [amount, t("fund.ledger.withBudgets")].join(amount.length > LONG_AMOUNT ? "\n" : " "),
+    );
   }
   return lines.join("\n");
 }
