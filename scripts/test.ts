@@ -5,6 +5,7 @@ const steps: Record<string, (args: string[]) => Promise<unknown>> = {
   unit: (args) => run`vitest run --project unit ${args}`,
   database: (args) => testStack().then((cli) => cli.testDatabase(args)),
   api: (args) => testStack().then(() => run`vitest run --project api ${args}`),
+  native: (args) => testStack().then(() => run`jest --config test/native/jest.config.cjs ${args}`),
   journeys: (args) => testApp().then(() => run`playwright test ${args}`),
 };
 
