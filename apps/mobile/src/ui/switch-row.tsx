@@ -2,7 +2,7 @@ import { Platform, Switch } from "react-native";
 
 import { ListRow, type ListRowProps } from "./list-row";
 import { useColors } from "./theme";
-import { ON_PHOTO } from "./tokens";
+import { ON_PHOTO, SPACE } from "./tokens";
 
 interface Props extends Pick<ListRowProps, "title" | "detail" | "leading" | "disabled"> {
   on: boolean;
@@ -22,7 +22,7 @@ export function SwitchRow({ on, onChange, ...row }: Props) {
           disabled={row.disabled}
           trackColor={{ true: colors.good, false: colors.outline }}
           thumbColor={Platform.select({ android: ON_PHOTO.text })}
-          style={{ alignSelf: "center" }}
+          style={{ alignSelf: "center", marginStart: SPACE.md }}
         />
       }
     />
