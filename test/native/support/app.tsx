@@ -1,5 +1,5 @@
 import { format } from "node:util";
-import { cleanup, configure, render, screen } from "@testing-library/react-native";
+import { cleanup, configure, render } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { enterWithPassword, keepTokenFresh } from "@/data/auth";

@@ -6,4 +6,4 @@ import type { PushService } from "./push-service";
 export const push: PushService | null = isRunningInExpoGo()
   ? null
   : // eslint-disable-next-line @typescript-eslint/no-require-imports -- notifee throws on import in Expo Go
-    require("./notifee-push").notifeePush;
+    (require("./notifee-push") as typeof import("./notifee-push")).notifeePush;
