@@ -27,7 +27,7 @@ const syntax = [
 
 export const hermes = {
   files: ["apps/mobile/src/**", "packages/core/src/**"],
-  ignores: ["**/*.test.{ts,tsx}"],
+  ignores: ["**/*.{test,web}.{ts,tsx}"],
   rules: {
     "no-restricted-properties": [
       "error",

@@ -20,7 +20,7 @@ export async function call<Name extends keyof Functions>(
   name: Name,
   args?: Args<Name>,
 ) {
-  return (await client.rpc<string>(name, args).throwOnError()).data;
+  return (await client.rpc(name as string, args).throwOnError()).data;
 }
 
 /** Calls an Edge Function, and rejects with its `{ message, details }` and `status`. */

@@ -8,7 +8,7 @@ const CACHE_SECONDS = 365 * 24 * 60 * 60;
 
 const bucket = () => supabase().storage.from("trip-photos");
 const addressOf = (path: string) => bucket().getPublicUrl(path).data.publicUrl;
-const pathIn = (tripId: string, photoUrl: string) => `${tripId}/${photoUrl.split("/").pop()}`;
+const pathIn = (tripId: string, file: string) => `${tripId}/${file.split("/").pop()}`;
 
 /**
  * Where to load a photo from. Only the file's name is taken from the stored address: someone else
@@ -34,7 +34,7 @@ function withStatus({ data, error }: StorageReply) {
 
 async function storedPaths(tripId: string) {
   const files = await send((signal) => bucket().list(tripId, {}, { signal }).then(withStatus));
-  return (files as { name: string }[]).map(({ name }) => `${tripId}/${name}`);
+  return (files as { name: string }[]).map(({ name }) => pathIn(tripId, name));
 }
 
 async function removePaths(paths: string[]) {

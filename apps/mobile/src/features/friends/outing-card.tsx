@@ -1,21 +1,16 @@
 import type { Friend, FriendOuting } from "@leeway/core";
-import { router } from "expo-router";
-import { View } from "react-native";
 
-import { PhotoCard } from "@/features/trips/list/photo-card";
+import { CoverCard } from "@/features/photos/cover-card";
 import { countdownText, dotted } from "@/features/trips/trip-text";
 import { spanText } from "@/i18n/dates";
 import { numberText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 import { useOutlook } from "@/store/hooks";
 import { Row } from "@/ui/layout";
-import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import { SPACE } from "@/ui/tokens";
 
 import { Faces } from "./faces";
-
-const SPACING = { marginBottom: SPACE.md };
 
 function goingText(going: Friend[], withUser: boolean) {
   const names = [...(withUser ? [t("friends.you")] : []), ...going.map(({ name }) => name)];
@@ -30,8 +25,8 @@ export function OutingCard({ outing }: { outing: FriendOuting }) {
   const { today, tripById } = useOutlook();
   const joined = tripById.has(trip.id);
   const route = places.join(", ");
-  const card = (
-    <PhotoCard trip={trip} tag={countdownText(outing)}>
+  return (
+    <CoverCard trip={trip} tag={countdownText(outing)} closed={!joined}>
       <Text variant="heading" numberOfLines={2}>
         {trip.title}
       </Text>
@@ -42,15 +37,6 @@ export function OutingCard({ outing }: { outing: FriendOuting }) {
         <Faces people={going} size={24} />
         <Text variant="caption">{goingText(going, joined)}</Text>
       </Row>
-    </PhotoCard>
-  );
-  return joined ? (
-    <Tappable onPress={() => router.navigate(`/trip/${trip.id}`)} style={SPACING}>
-      {card}
-    </Tappable>
-  ) : (
-    <View accessible role="article" style={SPACING}>
-      {card}
-    </View>
+    </CoverCard>
   );
 }

@@ -13,25 +13,37 @@ import { Cover } from "./cover";
 
 interface Props {
   trip: TripCover;
-  /** A few words in the photo's corner. */
+  /** A few words in the photo's corner, such as "In 37 days". */
   tag: string;
+  /** For someone else's trip, which a tap can't open. */
+  closed?: boolean;
   children: ReactNode;
 }
 
 /** A trip's photo over a few lines about it. A tap opens the trip. */
-export function CoverCard({ trip, tag, children }: Props) {
+export function CoverCard({ trip, tag, closed, children }: Props) {
   const styles = useStyles();
-  return (
-    <Tappable onPress={() => router.navigate(`/trip/${trip.id}`)} style={styles.card}>
+  const face = (
+    <>
       <Cover trip={trip} style={styles.cover} />
       <Column gap="xs" style={styles.words}>
         {children}
       </Column>
+      {/* Last, so that a screen reader starts with the title. */}
       <View style={styles.tag}>
         <Text variant="tag" style={styles.tagText}>
           {tag}
         </Text>
       </View>
+    </>
+  );
+  return closed ? (
+    <View accessible role="article" style={styles.card}>
+      {face}
+    </View>
+  ) : (
+    <Tappable onPress={() => router.navigate(`/trip/${trip.id}`)} style={styles.card}>
+      {face}
     </Tappable>
   );
 }

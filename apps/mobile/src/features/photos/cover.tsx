@@ -19,7 +19,7 @@ export function Cover({ trip, style }: { trip: TripCover; style: StyleProp<Image
   const uri = failedAttempt !== attempt && trip.photoUrl && photoAddress(trip.id, trip.photoUrl);
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       source={uri ? { uri } : STOCK_PHOTOS[stockKeyOf(trip)]}
       onError={() => setFailedAttempt(attempt)}

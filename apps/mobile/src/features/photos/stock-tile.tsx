@@ -29,7 +29,7 @@ export function StockTile({ photo, chosen, busy, style, ...props }: Props) {
       style={[styles.tile, style]}
     >
       <Image
-        alt=""
+        accessibilityLabel=""
         accessible={false}
         source={STOCK_PHOTOS[photo]}
         style={StyleSheet.absoluteFill}
