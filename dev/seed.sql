@@ -63,17 +63,17 @@ begin
   -- Each starts on its weekday (1 is Monday) in the second week of its month.
   for trip in
     select * from (values
-      (planner, companion, 'Japan', 'Tokyo', -9, 6, 9, 180000, 'JPY'::public.currency_code, 'city-skyline'),
+      (planner, companion, 'Singapore', 'Singapore', -9, 6, 9, 180000, 'SGD'::public.currency_code, 'city-skyline'),
       (planner, null, 'Madeira', 'Funchal', -4, 4, 4, 42000, 'EUR', 'forest-waterfall'),
-      (planner, companion, 'Val Thorens', 'Val Thorens', 1, 6, 7, 149000, 'EUR', 'ski-slope'),
+      (planner, companion, 'Val Thorens', 'Val Thorens', 1, 6, 7, 150000, 'EUR', 'ski-slope'),
       (planner, null, 'Rome', 'Rome', 4, 4, 4, 36000, 'GBP', 'roman-colosseum'),
       (planner, null, 'Seychelles', 'Mahé', 7, 6, 7, 180000, 'GBP', 'tropical-beach'),
       (planner, null, 'Morocco', 'Merzouga', 10, 6, 9, 26000, 'GBP', 'desert-dunes'),
       (planner, null, 'Dolomites', 'Cortina', summer, 6, 8, 120000, 'GBP', 'alpine-lake'),
-      (companion, planner, 'Highlands', 'Glencoe', -2, 5, 3, 39000, 'GBP', 'mountain-trail'),
+      (companion, planner, 'Picos de Europa', 'Potes', -2, 5, 3, 39000, 'EUR', 'mountain-trail'),
       (companion, null, 'Sri Lanka', 'Ella', 8, 6, 14, 140000, 'EUR', 'tea-hills'),
       (friend, null, 'Canyon road trip', 'Utah', 2, 6, 8, 150000, 'USD', 'red-canyon'),
-      (friend, companion, 'City weekend', 'New York', 5, 5, 3, 96000, 'USD', 'city-sunset'),
+      (friend, companion, 'City weekend', 'Boston', 5, 5, 3, 96000, 'USD', 'city-sunset'),
       (friend, null, 'Maldives', 'Baa Atoll', 9, 6, 9, 280000, 'USD', 'lagoon-jetty')
     ) t (owner, member, title, place, month, weekday, nights, budget, currency, photo)
   loop
@@ -97,14 +97,14 @@ begin
     -- `due` is in days from the trip's start, and `paid` lists seats.
     for cost in
       select * from (values
-        ('Japan', 'Flights', 156000, 'GBP'::public.currency_code, -90, null, '{0,1}'::integer[]),
-        ('Japan', 'Hotel', 184000, 'JPY', 0, 'Tokyo', '{0,1}'),
+        ('Singapore', 'Flights', 156000, 'GBP'::public.currency_code, -90, null, '{0,1}'::integer[]),
+        ('Singapore', 'Hotel', 184000, 'SGD', 0, 'Singapore', '{0,1}'),
         ('Madeira', 'Flights', 19000, 'GBP', -45, null, '{0}'),
         ('Madeira', 'Guest house', 42000, 'EUR', 0, 'Funchal', '{0}'),
-        ('Highlands', 'Cottage', 39000, 'GBP', -14, 'Glencoe', '{0,1}'),
+        ('Picos de Europa', 'Cottage', 39000, 'EUR', -14, 'Potes', '{0,1}'),
         ('Val Thorens', 'Lift passes', 64000, 'EUR', -60, null, '{0,1}'),
-        ('Val Thorens', 'Flights', 52000, 'GBP', -7, null, '{1}'),
-        ('Val Thorens', 'Chalet', 149154, 'EUR', 0, 'Val Thorens', '{}'),
+        ('Val Thorens', 'Flights', 51274, 'GBP', -7, null, '{1}'),
+        ('Val Thorens', 'Chalet', 150000, 'EUR', 0, 'Val Thorens', '{}'),
         ('Rome', 'Flights', 24000, 'GBP', -54, null, '{}'),
         ('Rome', 'Apartment', 36000, 'GBP', 0, 'Rome', '{}'),
         ('Seychelles', 'Flights', 92000, 'GBP', -58, null, '{}'),
@@ -114,7 +114,7 @@ begin
         ('Morocco', 'Desert camp', 26000, 'GBP', 0, 'Merzouga', '{}'),
         ('Sri Lanka', 'Flights', 78000, 'EUR', -80, null, '{}'),
         ('Canyon road trip', 'Camper van', 98000, 'USD', -20, 'Utah', '{}'),
-        ('City weekend', 'Hotel', 96000, 'USD', 0, 'New York', '{}')
+        ('City weekend', 'Hotel', 96000, 'USD', 0, 'Boston', '{}')
       ) c (title, label, amount, currency, due, place, paid)
       where c.title = trip.title
     loop
