@@ -1,3 +1,4 @@
+import type { Ref } from "react";
 import { View } from "react-native";
 
 import { Tappable } from "./tappable";
@@ -21,9 +22,18 @@ export interface ChoiceProps<Value> {
 interface Props<Value> extends ChoiceProps<Value> {
   /** It switches between views, rather than answering a question. */
   tabs?: boolean;
+  /** Gets the chosen segment. */
+  chosenRef?: Ref<View>;
 }
 
-export function Segmented<Value>({ label, options, value, onChange, tabs }: Props<Value>) {
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  tabs,
+  chosenRef,
+}: Props<Value>) {
   const styles = useStyles();
   return (
     <View role={tabs ? "tablist" : "radiogroup"} aria-label={label} style={styles.track}>
@@ -32,6 +42,7 @@ export function Segmented<Value>({ label, options, value, onChange, tabs }: Prop
         return (
           <Tappable
             key={option.label}
+            ref={chosen ? chosenRef : undefined}
             role={tabs ? "tab" : "radio"}
             {...(tabs ? { "aria-selected": chosen } : { "aria-checked": chosen })}
             onPress={() => onChange(option.value)}

@@ -1,14 +1,17 @@
+import type { Ref } from "react";
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from "react-native";
 
 import { pressOnSpace } from "@/platform/press-on-space";
 
 export interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
 }
