@@ -55,8 +55,13 @@ function checkAndroid(project: string) {
   assert.match(properties, /^AsyncStorage_db_size_in_MB=64$/m);
   const notifee = /"url":"(.+?notifee.+?)"/.exec(properties)?.[1];
   assert(notifee && existsSync(path.join(project, "app", notifee)), "No notifee repository.");
-  const icon = "app/src/main/res/drawable-xxxhdpi/notification_icon.png";
-  assert(existsSync(path.join(project, icon)), "No notification icon.");
+
+  const resources = path.join(project, "app/src/main/res");
+  const icon = path.join(resources, "drawable-xxxhdpi/notification_icon.png");
+  assert(existsSync(icon), "No notification icon.");
+  assert.match(read(resources, "values/strings.xml"), /"ExpoLocalization_supportsRTL".*>false</);
+  for (const file of ["values/styles.xml", "values/colors.xml", "values-night/colors.xml"])
+    assert.match(read(resources, file), /name="colorAccent"/);
 }
 
 await command(async () => {

@@ -57,7 +57,8 @@ export default {
   web: { output: "single", favicon: brand("favicon") },
   plugins: [
     "expo-router",
-    "expo-localization",
+    // In a right-to-left language Android would mirror the views, but not the drawings under them.
+    ["expo-localization", { supportsRTL: false }],
     "expo-background-task",
     ["expo-dev-client", { addGeneratedScheme: variant === variants.development }],
     [
@@ -87,6 +88,7 @@ export default {
         },
       },
     ],
+    ["./plugins/with-accent-colour", { light: "#1d58e0", dark: "#74aefb" }],
     ["./plugins/with-notification-icon", brand("notification")],
     ["./plugins/with-storage-limit", { megabytes: 64 }],
   ],
