@@ -17,6 +17,7 @@ import { SPACE, TOUCH_TARGET } from "@/ui/tokens";
 
 import { useBottomInset } from "./bottom-inset";
 import { goBack } from "./go-back";
+import { StatusBarWash } from "./status-bar-wash";
 
 interface Props {
   /** A photo at the top runs under the status bar. */
@@ -47,6 +48,7 @@ export function Page({ fullBleed, floating, children }: Props) {
         </Row>
       )}
       {children}
+      {fullBleed && !offline && top > 0 && <StatusBarWash height={top} />}
       {floating && <View style={[styles.floating, { bottom: bottom + SPACE.lg }]}>{floating}</View>}
       {focused && <Snackbar bottom={bottom + (floating ? FLOATING_BUTTON_SIZE + SPACE.lg : 0)} />}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Row } from "@/ui/layout";
 import { Text } from "@/ui/text";
@@ -8,6 +8,8 @@ import { SPACE, TOUCH_TARGET } from "@/ui/tokens";
 
 /** Past this many characters a figure is set smaller, to fit a narrow phone. */
 const LONGEST = { besideButton: 9, alone: 13 };
+/** Where a fixed line is a rounding error too tall for its frame, iOS shrinks its text to nothing. */
+const LINE_HEIGHT = Platform.OS === "ios" ? undefined : TOUCH_TARGET;
 
 export interface ReadoutProps {
   label: string;
@@ -28,14 +30,14 @@ export function Readout({ label, figure, ink, detail, steady, children }: Readou
       <Text variant="caption" ink="muted">
         {label}
       </Text>
-      <Row spread wrap style={{ columnGap: SPACE.sm, marginBottom: 2 }}>
+      <Row spread wrap style={{ minHeight: TOUCH_TARGET, columnGap: SPACE.sm, marginBottom: 2 }}>
         <Text
           variant="figure"
           ink={ink}
           tabular={!children}
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[{ lineHeight: TOUCH_TARGET }, long && { fontSize: 26 }]}
+          style={[{ lineHeight: LINE_HEIGHT }, long && { fontSize: 26 }]}
         >
           {figure}
         </Text>

@@ -1,11 +1,9 @@
-import { useFocusEffect } from "expo-router";
-import { BackHandler, Platform } from "react-native";
-
 import { DateField } from "@/features/forms/fields";
 import { SaveFailure } from "@/features/forms/save-failure";
 import { useBottomInset } from "@/features/shell/bottom-inset";
 import { PageTitle } from "@/features/shell/page";
 import { t } from "@/i18n/translate";
+import { useBackButton } from "@/platform/back-button";
 import { FormScroll } from "@/platform/keyboard";
 import { useOffline, useOutlook } from "@/store/hooks";
 import { Button } from "@/ui/button";
@@ -30,14 +28,7 @@ export function TrialView({ onClose }: { onClose: () => void }) {
   const { fund } = outlook;
   const changed = monthlySaving !== fund.monthlySaving || oneOff !== 0 || editor.failure !== null;
 
-  useFocusEffect(() => {
-    if (Platform.OS !== "android") return;
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => listener.remove();
-  });
+  useBackButton(onClose);
 
   return (
     <FormScroll
