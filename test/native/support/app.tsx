@@ -1,5 +1,5 @@
 import { format } from "node:util";
-import { cleanup, configure, render } from "@testing-library/react-native";
+import { cleanup, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { enterWithPassword, keepTokenFresh } from "@/data/auth";
@@ -45,5 +45,17 @@ export async function signInAs({ id, email, password }: Account) {
 }
 
 /** Mounts the whole app. Not with `renderRouter`, whose fake timers would stall real requests. */
-export const openApp = (address = "/") =>
+export const launchApp = (address?: string) =>
   render(<ExpoRoot context={routeFiles} location={address} />, { wrapper: TextCheck });
+
+/** Given an address, the router doesn't ask the system which link started the app. */
+export const openApp = (address = "/") => launchApp(address);
+
+export const press = (name: string | RegExp) =>
+  fireEvent.press(screen.getByRole("button", { name }));
+
+/** The route of the tab that the system's tab bar is told to show. */
+export function shownTab() {
+  const bar = screen.UNSAFE_root.find((node: { props: object }) => "navStateRequest" in node.props);
+  return bar.props.navStateRequest.selectedScreenKey.split("-")[0];
+}

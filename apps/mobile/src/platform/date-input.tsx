@@ -26,30 +26,34 @@ export interface DateInputProps {
   invalid?: boolean;
 }
 
-const BOUNDS = { minimumDate: dateOf(LIMITS.firstDay), maximumDate: dateOf(LIMITS.lastDay) };
+const pickerOn = (day: Day, onPick: (day: Day) => void) => ({
+  mode: "date" as const,
+  minimumDate: dateOf(LIMITS.firstDay),
+  maximumDate: dateOf(LIMITS.lastDay),
+  value: dateOf(day),
+  onValueChange: (_event: unknown, date: Date) => onPick(dayOf(date)),
+});
 
 export function DateInput({ label, value, onChange, invalid }: DateInputProps) {
   const styles = useInputStyles();
-  const [open, setOpen] = useState(false);
+  // iOS reports every day that its wheels pass, and fields that follow this one would move with each.
+  const [draft, setDraft] = useState<Day | null>(null);
   const shown = value ? dateText(value) : t("forms.chooseDate");
   const current = value || deviceToday();
-  const picker = {
-    ...BOUNDS,
-    value: dateOf(current),
-    onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date)),
-  };
 
   function openPicker() {
     Keyboard.dismiss();
-    if (Platform.OS === "android") DateTimePickerAndroid.open({ ...picker, mode: "date" });
-    else setOpen(true);
+    if (Platform.OS === "android") DateTimePickerAndroid.open(pickerOn(current, onChange));
+    else setDraft(current);
   }
 
-  // iOS reports no change when the day that it opened on is the one wanted.
   function confirm() {
-    onChange(current);
-    setOpen(false);
+    if (draft) onChange(draft);
+    setDraft(null);
   }
+
+  // A tapped day is kept however the panel closes. The day that it opened on takes Done.
+  const close = () => (draft === current ? setDraft(null) : confirm());
 
   return (
     <>
@@ -63,12 +67,11 @@ export function DateInput({ label, value, onChange, invalid }: DateInputProps) {
         </Column>
         <Icon glyph={CalendarGlyph} size={16} ink="muted" />
       </Tappable>
-      {open && (
-        <Overlay label={label} onClose={() => setOpen(false)}>
-          <SheetHeading title={label} onClose={() => setOpen(false)} />
+      {draft && (
+        <Overlay label={label} onClose={close}>
+          <SheetHeading title={label} onClose={close} />
           <DateTimePicker
-            {...picker}
-            mode="date"
+            {...pickerOn(draft, setDraft)}
             display="inline"
             style={{ alignSelf: "center" }}
           />

@@ -1,7 +1,10 @@
 import type { ScrollViewProps } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, useKeyboardState } from "react-native-keyboard-controller";
 
 export { KeyboardProvider } from "react-native-keyboard-controller";
+
+export const useKeyboardHeight = () =>
+  useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
 /** Room under the focused field for its error and for the button that follows it. */
 const CLEARANCE = 120;

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from "react-native";
 import { Text } from "./text";
 import { defineStyles, useColors } from "./theme";
 import { FONT_FAMILY, RADIUS, SPACE, TOUCH_TARGET } from "./tokens";
+import { useAnnouncement } from "./use-announcement";
 
 export interface FieldProps {
   label: string;
@@ -16,6 +17,7 @@ export interface FieldProps {
 export function Field(props: FieldProps & { error?: string; children: ReactNode }) {
   const styles = useInputStyles();
   const note = props.error ?? props.hint;
+  useAnnouncement(props.error && `${props.label}: ${props.error}`);
   return (
     <View style={[styles.field, props.grow && styles.grow]}>
       <Text variant="caption" style={styles.label}>
@@ -65,6 +67,8 @@ export function Input({ invalid, prefix, suffix, onFocus, onBlur, style, ...prop
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}
         {...props}
+        // Left on, Android selects everything at its next layout, and a digit replaces the rest.
+        selectTextOnFocus={props.selectTextOnFocus && !focused}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

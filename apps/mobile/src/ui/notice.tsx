@@ -10,6 +10,7 @@ import { Column, Row } from "./layout";
 import { Text } from "./text";
 import { type Tone, useTone } from "./theme";
 import { RADIUS, SPACE } from "./tokens";
+import { useAnnouncement } from "./use-announcement";
 
 /** Colour never speaks alone. */
 const GLYPHS = { danger: CircleAlert, caution: TriangleAlert, good: Check, neutral: Info };
@@ -42,6 +43,7 @@ interface NoticeProps extends BadgeProps {
 
 export function Notice({ tone, title, glyph, message, alert, children }: NoticeProps) {
   const { ink, fill } = useTone(tone);
+  useAnnouncement(alert && title);
   return (
     <Column
       gap="xs"

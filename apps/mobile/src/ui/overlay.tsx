@@ -15,7 +15,7 @@ export interface OverlayProps {
 /** A panel that rises from the bottom over a dimmed screen. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -24,7 +24,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View style={styles.scrim}>
+      <View style={[styles.scrim, { paddingTop: top }]}>
         <Appear style={[styles.panel, { paddingBottom: bottom }]}>{children}</Appear>
         {/* Last in order, so that focus starts inside the panel. */}
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

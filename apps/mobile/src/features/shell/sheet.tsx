@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { FormScroll } from "@/platform/keyboard";
+import { FormScroll, useKeyboardHeight } from "@/platform/keyboard";
 import { SheetFrame } from "@/platform/sheet-frame";
 import { SheetHeading } from "@/ui/sheet-heading";
 import { Snackbar } from "@/ui/snackbar";
@@ -13,11 +13,12 @@ import { goBack } from "./go-back";
 /** The frame of every route in the `(sheets)` folder. */
 export function Sheet({ title, children }: { title: string; children: ReactNode }) {
   const focused = useIsFocused();
+  const keyboard = useKeyboardHeight();
   return (
     <SheetFrame label={title} onClose={goBack}>
       <SheetHeading title={title} onClose={goBack} />
       <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
-      {focused && <Snackbar bottom={TOUCH_TARGET + SPACE.lg} />}
+      {focused && <Snackbar bottom={Math.max(keyboard, TOUCH_TARGET + SPACE.lg)} />}
     </SheetFrame>
   );
 }
