@@ -51,13 +51,11 @@ begin
   where t.id = trip_id;
 end $$;
 
-create function public.edit_trip(
-  trip_id uuid, title text, photo_url text default null, stock_photo_key text default null,
-  leave_days numeric default null
-) returns void language plpgsql security definer set search_path = '' as $$
+create function public.edit_trip(trip_id uuid, title text, leave_days numeric default null)
+returns void language plpgsql security definer set search_path = '' as $$
 #variable_conflict use_variable
 begin
-  perform public.set_trip_photo(trip_id, photo_url, stock_photo_key);
+  perform private.refuse_if(not private.lock_as_owner(trip_id), 'trip_not_found');
   perform public.set_leave_days(trip_id, leave_days);
   update public.trips t set title = private.trimmed(title) where t.id = trip_id;
 end $$;

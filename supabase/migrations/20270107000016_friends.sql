@@ -53,10 +53,12 @@ begin
   where f.user_a = least(caller, friend_id) and f.user_b = greatest(caller, friend_id);
 end $$;
 
-create function public.replace_friend_link()
+-- Takes the token that it replaces, so that a retry leaves the new one alone.
+create function public.replace_friend_link(token text)
 returns void language plpgsql security definer set search_path = '' as $$
 declare
   caller uuid := private.onboarded(auth.uid());
 begin
-  update public.friend_links l set token = default where l.user_id = caller;
+  update public.friend_links l set token = default
+  where l.user_id = caller and l.token = replace_friend_link.token;
 end $$;

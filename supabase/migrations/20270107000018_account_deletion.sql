@@ -25,14 +25,15 @@ begin
   end loop;
 end $$;
 
+-- The sign-in goes in the same transaction as the plan, so neither can be left without the other.
 create function public.erase_account(user_id uuid)
 returns void language plpgsql security definer set search_path = '' as $$
 begin
   perform private.leave_every_trip(user_id);
-  delete from public.users u where u.id = user_id;
-  -- The photos of trips that were passed on stay, and Auth may refuse to delete their uploader.
+  -- The photos of trips that were passed on stay, and must no longer name their uploader.
   update storage.objects o set owner = null, owner_id = null
   where o.bucket_id = 'trip-photos' and o.owner_id = user_id::text;
+  delete from auth.users u where u.id = user_id;
 end $$;
 
 -- Trips are passed on as well when an operator deletes a user in the Supabase dashboard.

@@ -37,7 +37,7 @@ test("one's own link says so", async () => {
 
 test("a replaced link stops working, and friends stay", async () => {
   await befriend(user, friend);
-  await call(friend, "replace_friend_link");
+  await call(friend, "replace_friend_link", { token });
   await expectRefusal(preview(user), "link_not_found");
   await expectRefusal(invoke(user, "add-friend", { token }), "link_not_found");
   expect((await planOf(user)).friends).toHaveLength(1);

@@ -66,14 +66,10 @@ test("a trip takes the hue least used by those that are not over", async () => {
   expect(hues).toEqual([0, 1, 1, 2, 3, 4, 5, 6, 7, 0, 1]);
 });
 
-test("one edit sets the title, the cover and the owner's own leave days", async () => {
+test("one edit sets the title and the owner's own leave days, and leaves the cover", async () => {
   const { owner, members, trip_id } = await tripWith(1);
-  await call(owner, "edit_trip", {
-    trip_id,
-    title: "Italy",
-    stock_photo_key: "tea-hills",
-    leave_days: 2.5,
-  });
+  await call(owner, "set_trip_photo", { trip_id, stock_photo_key: "tea-hills" });
+  await call(owner, "edit_trip", { trip_id, title: "Italy", leave_days: 2.5 });
   const shared = { title: "Italy", stockPhotoKey: "tea-hills" };
   expect(await tripOf(owner, trip_id)).toMatchObject({ ...shared, leaveDays: 2.5 });
   expect(await tripOf(members[0], trip_id)).toMatchObject({ ...shared, leaveDays: null });

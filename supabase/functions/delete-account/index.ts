@@ -5,7 +5,7 @@ import { service, transact } from "../_shared/service.ts";
 
 const MOST_PER_REMOVAL = 1000;
 
-// The sign-in goes last, so that the user can run an interrupted deletion again.
+// The account goes last, so that the user can run an interrupted deletion again.
 async function erase(user_id: string) {
   const photos = await transact<string[]>("photos_to_erase", { user_id });
   while (photos.length > 0) {
@@ -14,8 +14,6 @@ async function erase(user_id: string) {
     if (error) throw error;
   }
   await transact("erase_account", { user_id });
-  const { error } = await service.auth.admin.deleteUser(user_id);
-  if (error && error.status !== 404) throw error;
 }
 
 serveJson(async (request) => {

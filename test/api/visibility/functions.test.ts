@@ -33,6 +33,7 @@ const AIMED = {
   mark_already_out: ignored,
   forget_device: ignored,
   end_friendship: ignored,
+  replace_friend_link: ignored,
   preview_invite: ignored,
   preview_friend_link: ignored,
   accept_invite: denied,
@@ -45,7 +46,7 @@ const AIMED = {
 // prettier-ignore
 const CALLERS_OWN = [
   "get_plan", "start_plan", "rename_user", "change_currency", "change_saving", "update_balance",
-  "save_leave_plan", "register_device", "replace_friend_link",
+  "save_leave_plan", "register_device",
 ];
 
 const [payment] = (await planOf(people.owner)).fund.entries.filter((entry) => entry.costId);

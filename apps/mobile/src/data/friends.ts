@@ -14,4 +14,4 @@ export const addFriend = (token: string) => callFunction("add-friend", { token }
 export const endFriendship = (friendId: string) =>
   callRpc("end_friendship", { friend_id: friendId });
 
-export const replaceFriendLink = () => callRpc("replace_friend_link");
+export const replaceFriendLink = (token: string) => callRpc("replace_friend_link", { token });

@@ -29,6 +29,6 @@ export const removeMember = (trip: Trip, seat: Seat) =>
 
 export async function leaveTrip(trip: Trip) {
   // The trip goes with its last member, and after that nobody may remove its photos.
-  if (trip.members.length === 1 && trip.photoUrl) await removeTripPhotos(trip.id);
+  if (trip.members.length === 1) await removeTripPhotos(trip.id);
   await callRpc("leave_trip", { trip_id: trip.id, today: deviceToday() });
 }

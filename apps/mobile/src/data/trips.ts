@@ -1,18 +1,12 @@
-import type { Day, Trip } from "@leeway/core";
+import type { Day } from "@leeway/core";
 
 import { removeTripPhotos } from "./photos";
 import { type ArgumentsOf, callRpc } from "./request";
 
 export const planTrip = (args: ArgumentsOf<"plan_trip">) => callRpc("plan_trip", args);
 
-export const editTrip = (trip: Trip, title: string, leaveDays: number | null) =>
-  callRpc("edit_trip", {
-    trip_id: trip.id,
-    title,
-    photo_url: trip.photoUrl ?? undefined,
-    stock_photo_key: trip.stockPhotoKey ?? undefined,
-    leave_days: leaveDays ?? undefined,
-  });
+export const editTrip = (tripId: string, title: string, leaveDays: number | null) =>
+  callRpc("edit_trip", { trip_id: tripId, title, leave_days: leaveDays ?? undefined });
 
 /** The photos go first, since nobody may remove them once the trip has no owner. */
 export async function discardTrip(tripId: string, today: Day) {

@@ -6,6 +6,7 @@ import { CopyBox } from "@/features/sharing/copy-box";
 import { askIfSure, WriteButton } from "@/features/sharing/write-button";
 import { Sheet } from "@/features/shell/sheet";
 import { t } from "@/i18n/translate";
+import { usePlan } from "@/store/hooks";
 import { Button } from "@/ui/button";
 import { Row } from "@/ui/layout";
 import { showSnack } from "@/ui/snackbar";
@@ -22,6 +23,7 @@ const askToReplace = () =>
 
 export function FriendLinkSheet() {
   const { link, share } = useFriendLink();
+  const { friendToken } = usePlan();
   return (
     <Sheet title={t("friends.link.title")}>
       <CopyBox kind="link" value={link} />
@@ -32,7 +34,7 @@ export function FriendLinkSheet() {
           glyph={RefreshCw}
           label={t("friends.link.replace")}
           askFirst={askToReplace}
-          request={replaceFriendLink}
+          request={() => replaceFriendLink(friendToken)}
           onDone={() => showSnack(t("friends.link.replaced"))}
         />
         <Button grow glyph={Share} label={t("friends.link.share")} onPress={share} />

@@ -44,7 +44,7 @@ function TripForm({ figures: { trip, stays, start, end } }: { figures: TripOutlo
         ...leaveRules(typed),
       }),
     save: ({ title, leaveDays }) =>
-      owner ? editTrip(trip, title, leaveDays) : setLeaveDays(trip.id, leaveDays),
+      owner ? editTrip(trip.id, title, leaveDays) : setLeaveDays(trip.id, leaveDays),
   });
 
   async function discard() {
