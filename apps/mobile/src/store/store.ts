@@ -1,24 +1,9 @@
 import { configureStore } from "@reduxjs/toolkit";
-import {
-  type PersistConfig,
-  type PersistedState,
-  type Persistor,
-  persistReducer,
-  persistStore,
-} from "redux-persist";
+import { type PersistConfig, type Persistor, persistReducer, persistStore } from "redux-persist";
 
-import { deviceToday } from "@/platform/clock";
-
+import { checkCache } from "./cache-check";
 import { deviceStorage } from "./device-storage";
-import { outlookOf } from "./selectors";
 import { rootReducer, type State } from "./state";
-
-/** A cache that the engine can't read is rejected, so the plan is fetched again. */
-async function openCache(stored: PersistedState) {
-  const plan = stored && (stored as PersistedState & State).synced.plan;
-  if (plan) outlookOf(plan, deviceToday());
-  return stored;
-}
 
 const persistence: PersistConfig<State> & { deserialize: boolean } = {
   key: "leeway",
@@ -27,7 +12,7 @@ const persistence: PersistConfig<State> & { deserialize: boolean } = {
   storage: deviceStorage,
   serialize: false,
   deserialize: false,
-  migrate: openCache,
+  migrate: checkCache,
   // After its default of 5 s, a slow read would be overwritten with an empty state.
   timeout: 0,
 };

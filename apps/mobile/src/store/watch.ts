@@ -1,7 +1,7 @@
-import NetInfo from "@react-native-community/netinfo";
 import { AppState } from "react-native";
 
 import { keepTokenFresh, watchSession } from "@/data/auth";
+import { watchNetwork } from "@/platform/network";
 
 import { wentOffline } from "./connection";
 import { sessionReported } from "./session";
@@ -12,18 +12,16 @@ import { readClock } from "./today";
 const RETRY_MS = 4_000;
 const MINUTE_MS = 60_000;
 
-// Only Leeway's own server decides whether it is reachable, so NetInfo pings nobody.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
 /** Keeps the store in step with the session, the network and the clock. Returns how to stop. */
 export const watchDevice = (): Thunk<() => void> => (dispatch, getState) => {
   const offline = () => !getState().connection.online;
 
   const stopSession = watchSession((account) => dispatch(sessionReported(account)));
 
-  const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected === false) dispatch(wentOffline());
-    else if (offline()) void dispatch(refresh());
+  const stopNetwork = watchNetwork((connected) => {
+    if (!connected) dispatch(wentOffline());
+    // With no network this fails at once, and so outranks a reply that was already on its way.
+    if (offline()) void dispatch(refresh());
   });
   const retries = setInterval(() => offline() && dispatch(refreshIfIdle()), RETRY_MS);
 
