@@ -1,9 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { type AuthError, isAuthRetryableFetchError, type Session } from "@supabase/supabase-js";
+import {
+  type AuthError,
+  isAuthRetryableFetchError,
+  isAuthSessionMissingError,
+  type Session,
+} from "@supabase/supabase-js";
 
-import { SESSION_KEY, supabase } from "./client";
+import { forgetSession, SESSION_KEY, supabase } from "./client";
 import { withDeadline } from "./deadline";
 import { Failure, type FailureCode } from "./failure";
+import { send } from "./request";
 
 export interface Account {
   id: string;
@@ -51,17 +57,22 @@ export async function createAccount(email: string, password: string): Promise<Pa
   return reply.data.session ? "signed-in" : "code-mailed";
 }
 
-export async function setPassword(password: string) {
-  const reply = await withDeadline(() => supabase().auth.updateUser({ password }));
-  // So that a retry after a lost reply succeeds.
-  if (reply.error?.code !== "same_password") throwIfRefused(reply);
-}
+export const setPassword = (password: string) =>
+  send(async () => {
+    const { data, error } = await supabase().auth.updateUser({ password });
+    // Auth turns a token down with a 403, where `send` looks for a 401.
+    if (error?.code === "bad_jwt" || isAuthSessionMissingError(error))
+      return { data, error, status: 401 };
+    // So that a retry after a lost reply succeeds.
+    if (error?.code !== "same_password") throwIfRefused({ error });
+    return { data, error: null, status: 200 };
+  });
 
 /** Ends this device's session on the server too, if it can be reached. */
 export async function dropSession({ online }: { online: boolean }) {
   if (online) await withDeadline(() => supabase().auth.signOut({ scope: "local" })).catch(() => {});
   // The SDK keeps the session when its request fails.
-  await AsyncStorage.removeItem(SESSION_KEY);
+  await forgetSession();
 }
 
 /** Reports who is signed in, and null only when nobody really is: never for want of a network. */

@@ -1,6 +1,10 @@
-import { FunctionsHttpError, isAuthRetryableFetchError } from "@supabase/supabase-js";
+import {
+  FunctionsHttpError,
+  isAuthRefreshDiscardedError,
+  isAuthRetryableFetchError,
+} from "@supabase/supabase-js";
 
-import { supabase } from "./client";
+import { forgetSession, supabase } from "./client";
 import type { Database } from "./database.types";
 import { withDeadline } from "./deadline";
 import { Failure } from "./failure";
@@ -17,11 +21,11 @@ interface Reply {
 export function send(request: (signal: AbortSignal) => PromiseLike<Reply>, deadlineMs?: number) {
   return withDeadline(async (signal) => {
     const { auth } = supabase();
-    requireSession(await auth.getSession());
+    await requireSession(await auth.getSession(), signal);
     let reply = await request(signal);
-    // A device whose clock is behind believes in a token that has expired.
+    // The device believes in a token that was revoked, or has expired by the server's clock.
     if (reply.status === 401) {
-      requireSession(await auth.refreshSession());
+      await requireSession(await auth.refreshSession(), signal);
       reply = await request(signal);
     }
     if (reply.error) throw failureIn(reply);
@@ -29,14 +33,21 @@ export function send(request: (signal: AbortSignal) => PromiseLike<Reply>, deadl
   }, deadlineMs);
 }
 
-function requireSession({ data, error }: { data: { session: unknown }; error: unknown }) {
+async function requireSession(
+  { data, error }: { data: { session: unknown }; error: unknown },
+  signal: AbortSignal,
+) {
+  // Past the deadline, the user has been told that this failed, so it must not be sent.
+  if (signal.aborted || isAuthRetryableFetchError(error) || isAuthRefreshDiscardedError(error))
+    throw new Failure("unreachable");
   if (data.session) return;
-  throw new Failure(isAuthRetryableFetchError(error) ? "unreachable" : "session_ended");
+  // The SDK would keep a refused session, and report it as signed in, until its token expires.
+  if (error) await forgetSession();
+  throw new Failure("session_ended");
 }
 
 function failureIn({ error, status }: Reply) {
   const refusal = REFUSALS.find((code) => code === error?.message);
-  if (status === 401) return new Failure("session_ended");
   if (refusal) return new Failure(refusal, error?.details ?? "");
   return new Failure(status === 0 ? "unreachable" : "server_failed");
 }

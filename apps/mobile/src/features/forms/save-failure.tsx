@@ -9,6 +9,11 @@ import { Notice } from "@/ui/notice";
 
 import { failureText } from "./failure-text";
 
+export const SIGN_IN_AGAIN = {
+  label: t("signIn.again"),
+  onPress: () => router.push("/sign-in-again"),
+};
+
 /** Why a form can't be saved just now, or why its last save failed. */
 export function SaveFailure({ failure }: { failure: Failure | null }) {
   const offline = useOffline();
@@ -16,11 +21,7 @@ export function SaveFailure({ failure }: { failure: Failure | null }) {
   if (lapsed) {
     return (
       <Notice alert tone="caution" title={t("failures.session_ended")}>
-        <Button
-          kind="outline"
-          label={t("signIn.again")}
-          onPress={() => router.push("/sign-in-again")}
-        />
+        <Button kind="outline" {...SIGN_IN_AGAIN} />
       </Notice>
     );
   }

@@ -85,6 +85,7 @@ export function OnboardingPage() {
         <FieldRow>
           <AmountField
             grow
+            signed
             control={control}
             name="openingBalance"
             label={t("onboarding.openingBalance")}
@@ -107,6 +108,7 @@ export function OnboardingPage() {
         <FieldRow>
           <DaysField
             grow
+            signed
             control={control}
             name="carriedOver"
             label={t("onboarding.carriedOver")}

@@ -27,17 +27,17 @@ export function useRefreshOnNavigation() {
   }, [dispatch, inSheet, pathname]);
 }
 
-/** When the session ends by itself, clears the device, but not from under an open form. */
+/** When the session ends by itself, clears the device, but not from under a form or a sheet. */
 export function useLapsedSession() {
   const dispatch = useAppDispatch();
   const inSheet = useRouteHas("(sheets)");
-  const inOnboarding = useRouteHas("onboarding");
   const lapsed = useAppState(
-    ({ connection, synced }) => connection.session === "lapsed" && synced.account !== null,
+    ({ connection, synced, openForms }) =>
+      connection.session === "lapsed" && synced.account !== null && openForms === 0,
   );
   useEffect(() => {
-    if (lapsed && !inSheet && !inOnboarding) void dispatch(signOut({ unasked: true }));
-  }, [dispatch, inOnboarding, inSheet, lapsed]);
+    if (lapsed && !inSheet) void dispatch(signOut({ unasked: true }));
+  }, [dispatch, inSheet, lapsed]);
 }
 
 /** Follows a link or a tapped reminder, once there is a plan on screen and no form is open. */

@@ -6,6 +6,7 @@ import * as z from "zod/mini";
 import { enterWithCode, mailCode } from "@/data/auth";
 import { TextField } from "@/features/forms/fields";
 import { t } from "@/i18n/translate";
+import { useBackButton } from "@/platform/back-button";
 import { Button } from "@/ui/button";
 import { Column, Row } from "@/ui/layout";
 import { Text } from "@/ui/text";
@@ -16,6 +17,7 @@ import { CODE_LENGTH, codeRule, digitsIn } from "./rules";
 const resolver = zodResolver(z.object({ code: codeRule }));
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
+  useBackButton(onBack);
   const { attempt, stateOf, progress } = useAttempt<"verify" | "resend">();
   const [resent, setResent] = useState(false);
   const { control, handleSubmit, reset } = useForm({ defaultValues: { code: "" }, resolver });

@@ -6,6 +6,7 @@ import { useWatch } from "react-hook-form";
 import { deleteCost, saveCost } from "@/data/trips";
 import { TextField } from "@/features/forms/fields";
 import { FormSheet } from "@/features/forms/form-sheet";
+import { useEditor } from "@/features/forms/use-editor";
 import { useTicks } from "@/features/payments/use-ticks";
 import { goBack } from "@/features/shell/go-back";
 import { t } from "@/i18n/translate";
@@ -13,7 +14,6 @@ import { usePlan, useToday } from "@/store/hooks";
 
 import { askToDelete } from "../ask-to-delete";
 import { MoneyFields } from "../forms/money-fields";
-import { useAskingEditor } from "../forms/use-asking-editor";
 import { answeredTicks } from "./answered-ticks";
 import { costRules, type TypedCost } from "./cost-draft";
 import { DueFields } from "./due-fields";
@@ -33,8 +33,10 @@ export function CostForm({ trip, cost, defaults }: Props) {
   const { fund } = usePlan();
   const { announceTick } = useTicks();
   const [id] = useState(() => cost?.id ?? randomUUID());
+  // A new cost whose reply was lost is stored too, and so are its ticks.
+  const stored = cost ?? trip.costs.find((each) => each.id === id);
 
-  const editor = useAskingEditor({
+  const editor = useEditor({
     defaults,
     schema: costRules,
     async askFirst(values) {
@@ -85,7 +87,7 @@ export function CostForm({ trip, cost, defaults }: Props) {
       />
       <DueFields trip={trip} />
       <SplitField trip={trip} cost={cost} />
-      <PaidField trip={trip} cost={cost} />
+      <PaidField trip={trip} cost={stored} />
     </FormSheet>
   );
 }

@@ -39,10 +39,9 @@ export function PaidField({ trip, cost }: { trip: Trip; cost?: Cost }) {
           const share = shares.find((own) => own.seat === seat);
           const change = ticks.find((tick) => tick.seat === seat);
           const paid = change?.paid ?? isPaidUp(share);
+          const others = ticks.filter((tick) => tick !== change);
           const toggle = () =>
-            onChange(
-              change ? ticks.filter((tick) => tick !== change) : [...ticks, { seat, paid: !paid }],
-            );
+            onChange(paid === isPaidUp(share) ? [...others, { seat, paid: !paid }] : others);
           const payment =
             share?.paid && !change && cost
               ? sharesHold

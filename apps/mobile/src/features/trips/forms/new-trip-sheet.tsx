@@ -9,6 +9,7 @@ import { planTrip } from "@/data/trips";
 import { TextField } from "@/features/forms/fields";
 import { FormSheet } from "@/features/forms/form-sheet";
 import { textRule } from "@/features/forms/rules";
+import { useEditor } from "@/features/forms/use-editor";
 import { stockKeyOf, type StockPhotoKey } from "@/features/photos/covers";
 import { StockStrip } from "@/features/photos/stock-strip";
 import { t } from "@/i18n/translate";
@@ -18,7 +19,6 @@ import { confirmDates } from "./confirm-dates";
 import { LeaveField, leaveRules, typedLeave } from "./leave-field";
 import { StayFields } from "./stay-fields";
 import { isWholeDate, stayArguments, stayRules } from "./stay-rules";
-import { useAskingEditor } from "./use-asking-editor";
 
 const USUAL_NIGHTS = 7;
 
@@ -31,7 +31,7 @@ export function NewTripSheet() {
   const [stayId] = useState(randomUUID);
   const [chosenCover, setChosenCover] = useState<StockPhotoKey>();
 
-  const editor = useAskingEditor({
+  const editor = useEditor({
     defaults: {
       place: "",
       start: "",

@@ -6,6 +6,7 @@ import * as z from "zod/mini";
 
 import { deleteStay, saveStay } from "@/data/trips";
 import { FormSheet } from "@/features/forms/form-sheet";
+import { useEditor } from "@/features/forms/use-editor";
 import { goBack } from "@/features/shell/go-back";
 import { typedAmount } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
@@ -17,7 +18,6 @@ import { useLastKnown } from "../use-route-trip";
 import { confirmDates } from "./confirm-dates";
 import { StayFields } from "./stay-fields";
 import { stayArguments, stayRules } from "./stay-rules";
-import { useAskingEditor } from "./use-asking-editor";
 import { useNewCountOffer } from "./use-new-count-offer";
 
 const NEXT_STAY_NIGHTS = 3;
@@ -57,7 +57,7 @@ function StayForm({ figures, stay }: { figures: TripOutlook; stay?: Stay }) {
     amount: stay?.budget ? typedAmount(stay.budget, stay.currency) : "",
     currency: (stay ?? others.at(-1))?.currency ?? currency,
   };
-  const editor = useAskingEditor({
+  const editor = useEditor({
     defaults,
     schema: (typed) => z.object(stayRules(typed, others)),
     askFirst: async (values) => ((await confirmDates([values, ...others], today)) ? values : null),
