@@ -1,7 +1,7 @@
 import { compareDays, type Day } from "./dates/day";
 import { forecastFund, type FundForecast } from "./fund/forecast";
 import { fundToday, type FundToday } from "./fund/fund-today";
-import { writeLedger, type FundLedger } from "./fund/ledger";
+import { ledgerOnDemand, type FundLedger } from "./fund/ledger";
 import { scheduleFund, type FundSchedule } from "./fund/schedule";
 import type { TripFunding } from "./fund/trip-verdict";
 import { leaveDaysOf } from "./leave/leave-uses";
@@ -31,7 +31,7 @@ export interface Outlook {
   leave: LeaveOutlook;
 }
 
-export interface TripOutlook extends TripFigures {
+export interface TripOutlook extends Omit<TripFigures, "owed"> {
   /** Null once the trip is over. */
   funding: TripFunding | null;
   leaveDays: number;
@@ -48,22 +48,17 @@ export interface FundOutlook extends FundToday, FundLedger, FundForecast {
   schedule: FundSchedule;
 }
 
-function projectFund(
-  plan: Plan,
-  trips: readonly TripFigures[],
-  today: Day,
-  exchange: Exchange,
-): FundOutlook {
+function projectFund(plan: Plan, trips: readonly TripFigures[], today: Day): FundOutlook {
   const now = fundToday(plan.fund, today);
-  const schedule = scheduleFund(plan, trips, now.inFundToday, today, exchange);
+  const schedule = scheduleFund(plan, trips, now.inFundToday, today);
   const ended = trips.filter(({ status, end }) => status === "past" && end > plan.fund.openingDate);
-  return {
+  // Spreading the ledger would read it.
+  return Object.assign(ledgerOnDemand(schedule), {
     endedSinceUpdate: ended.at(-1)?.trip ?? null,
     schedule,
     ...now,
-    ...writeLedger(schedule),
     ...forecastFund(schedule),
-  };
+  });
 }
 
 export function projectPlan(plan: Plan, today: Day): Outlook {
@@ -71,20 +66,29 @@ export function projectPlan(plan: Plan, today: Day): Outlook {
   const exchange = exchangeInto(currency, plan.rates);
   const figures = plan.trips
     .map((trip) => tripFigures(trip, today, exchange))
-    .sort((a, b) => compareDays(a.start, b.start) || compareDays(a.end, b.end));
-  const fund = projectFund(plan, figures, today, exchange);
+    .sort((a, b) => a.daysAway - b.daysAway || compareDays(a.end, b.end));
+  const fund = projectFund(plan, figures, today);
   const leave = projectLeave(plan.leave, figures, today);
 
   const fundingOf = new Map(fund.trips.map((funding) => [funding.trip, funding]));
   const trips = figures.map((own): TripOutlook => {
-    const leaveLines = leave.linesOfTrip(own.trip.id);
+    // Named one by one, since a spread is far slower.
+    const { trip, start, end, status, daysAway, total, share, stays } = own;
+    const leaveLines = leave.linesOfTrip(trip.id);
     return {
-      funding: fundingOf.get(own.trip) ?? null,
+      trip,
+      start,
+      end,
+      status,
+      daysAway,
+      total,
+      share,
+      stays,
+      funding: fundingOf.get(trip) ?? null,
       leaveDays: leaveDaysOf(own),
-      leaveFollowsDates: own.trip.leaveDays === null,
-      leaveAfter: own.status === "planned" ? (leaveLines[0]?.left ?? null) : null,
+      leaveFollowsDates: trip.leaveDays === null,
+      leaveAfter: status === "planned" ? (leaveLines[0]?.left ?? null) : null,
       leaveNotEarned: leaveLines.some((line) => line.notEarned),
-      ...own,
     };
   });
 

@@ -11,6 +11,8 @@ export interface DaySpan {
 
 const MS_PER_DAY = 86_400_000;
 const DAYS_TO_1970 = 719_469;
+/** At the start of each month, from January on. */
+const DAYS_SINCE_MARCH = [306, 337, 0, 31, 61, 92, 122, 153, 184, 214, 245, 275];
 const ZERO = "0".charCodeAt(0);
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
@@ -25,12 +27,12 @@ const monthIndexOf = (day: Day) => digitPair(day, 5) - 1;
 export const dayOfMonth = (day: Day) => digitPair(day, 8);
 
 /** Days since 1970. Years are counted from March, which puts a leap day at their end. */
-function dayNumber(day: Day) {
-  const sinceMarch = monthNumber(day) - 2;
-  const years = Math.floor(sinceMarch / 12);
-  const leapDays = Math.floor(years / 4) - Math.floor(years / 100) + Math.floor(years / 400);
-  const inEarlierMonths = Math.round((sinceMarch % 12) * 30.6);
-  return years * 365 + leapDays + inEarlierMonths + dayOfMonth(day) - DAYS_TO_1970;
+export function dayNumber(day: Day) {
+  const month = monthIndexOf(day);
+  const years = yearOf(day) - (month < 2 ? 1 : 0);
+  const centuries = Math.floor(years / 100);
+  const leapDays = (years >> 2) - centuries + (centuries >> 2);
+  return years * 365 + leapDays + DAYS_SINCE_MARCH[month]! + dayOfMonth(day) - DAYS_TO_1970;
 }
 
 /** The day that it is at that instant where the device is. */
@@ -40,7 +42,7 @@ export const dayOf = (date: Date): Day => lightFormat(date, "yyyy-MM-dd");
 export const dateOf = (day: Day) => new Date(yearOf(day), monthIndexOf(day), dayOfMonth(day), 12);
 
 export const isDay = (text: string) =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && shiftDays(text, 0) === text;
+  /^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(text) && shiftDays(text, 0) === text;
 
 /** Months since January of year 0, so that months can be counted by subtraction. */
 export const monthNumber = (day: Day) => yearOf(day) * 12 + monthIndexOf(day);

@@ -23,16 +23,16 @@ export function smallestFix(schedule: FundSchedule, lines: FundLines): Fix | nul
   let extraMonthly = 0;
   let savings = 0;
 
-  for (const { date, isSavingDay } of schedule.days) {
-    const { withBudgets } = lines.on(date);
+  for (const day of schedule.days) {
+    const { withBudgets } = lines.after(day);
     if (withBudgets === null) return null;
-    if (isSavingDay) savings += 1;
+    if (day.isSavingDay) savings += 1;
 
     const missing = -withBudgets - oneOff;
     if (missing <= 0) continue;
     if (savings === 0) {
       oneOff += missing;
-      oneOffBy ??= date;
+      oneOffBy ??= day.date;
     } else {
       extraMonthly = Math.max(extraMonthly, Math.ceil(missing / (savings * unit)) * unit);
     }

@@ -2,7 +2,7 @@ import type { Day, DaySpan } from "../dates/day";
 import type { Minor } from "../money/currency";
 import type { Converted } from "../money/exchange";
 import { smallestFix, type Fix } from "./fix";
-import { drawLines, type FundStep } from "./lines";
+import { drawLines, type FundLines, type FundStep } from "./lines";
 import { judgePlan, type PlanJudgement } from "./plan-verdict";
 import type { FundSchedule } from "./schedule";
 import { judgeTrip, type TripFunding } from "./trip-verdict";
@@ -33,8 +33,8 @@ export interface ChartSeries extends DaySpan {
   linesDiffer: boolean;
 }
 
-function chartSeries({ today, chartEnd }: FundSchedule, all: readonly FundStep[]): ChartSeries {
-  const steps = all.filter((step) => step.date <= chartEnd);
+function chartSeries({ today, chartEnd }: FundSchedule, lines: FundLines): ChartSeries {
+  const steps = lines.steps.slice(0, lines.steps.indexOf(lines.on(chartEnd)) + 1);
   return {
     start: today,
     end: chartEnd,
@@ -47,12 +47,14 @@ function chartSeries({ today, chartEnd }: FundSchedule, all: readonly FundStep[]
 
 export function forecastFund(schedule: FundSchedule): FundForecast {
   const lines = drawLines(schedule);
-  const trips = schedule.trips.map((trip) => judgeTrip(trip, lines));
+  const trips = schedule.trips
+    .filter(({ figures }) => figures.status !== "past")
+    .map((trip) => judgeTrip(trip, lines, schedule.today));
   return {
     inFundToday: schedule.inFundToday,
     projectedToday: lines.on(schedule.today).balance,
     monthlySaving: schedule.monthlySaving,
-    chart: chartSeries(schedule, lines.steps),
+    chart: chartSeries(schedule, lines),
     fundOn: lines.on,
     trips,
     fix: smallestFix(schedule, lines),

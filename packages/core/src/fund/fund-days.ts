@@ -1,44 +1,55 @@
-import { compareDays, type Day } from "../dates/day";
+import { dayNumber, type Day } from "../dates/day";
 import { plus, type Converted } from "../money/exchange";
-import { largerOutgoing, type Movement } from "./movements";
+import type { Movement } from "./movements";
 
-/** One day's movements, and what a forecast needs to know of them. */
+/** What a forecast needs to know of one day's movements. */
 export interface FundDay {
   date: Day;
-  /** Money in comes first. */
-  movements: Movement[];
+  /** From today. */
+  daysAway: number;
   isSavingDay: boolean;
   /** The sum of the day's shares and one-offs. */
   entered: Converted;
   /** The sum of the day's budget remainders. */
   budgeted: Converted;
-  largestOut: Movement | null;
 }
 
-export const quietDay = (date: Day): FundDay => ({
+export const quietDay = (date: Day, daysAway: number): FundDay => ({
   date,
-  movements: [],
+  daysAway,
   isSavingDay: false,
   entered: 0,
   budgeted: 0,
-  largestOut: null,
 });
 
-export function addToDays(days: Map<Day, FundDay>, movements: readonly Movement[]) {
-  for (const movement of movements) {
-    const { kind, date, amount } = movement;
-    let day = days.get(date);
-    if (!day) days.set(date, (day = quietDay(date)));
+export type FundCalendar = ReturnType<typeof fundCalendar>;
 
+/** Sums movements by day. Each day is filed under its distance from today, which saves a sort. */
+export function fundCalendar(today: Day) {
+  const first = dayNumber(today);
+  const byDaysAway = [quietDay(today, 0)];
+  const byDate = new Map<Day, FundDay>();
+
+  /** What is overdue counts as due today. */
+  function open(date: Day) {
+    const daysAway = Math.max(0, dayNumber(date) - first);
+    const day = (byDaysAway[daysAway] ??= quietDay(date, daysAway));
+    byDate.set(date, day);
+    return day;
+  }
+
+  function add(kind: Movement["kind"], date: Day, amount: Converted) {
+    const day = byDate.get(date) ?? open(date);
     if (kind === "saving") day.isSavingDay = true;
     else if (kind === "budget") day.budgeted = plus(day.budgeted, amount);
     else day.entered = plus(day.entered, amount);
-
-    if (amount !== null && amount > 0) day.movements.unshift(movement);
-    else day.movements.push(movement);
-    if (amount !== null && amount < 0) day.largestOut = largerOutgoing(day.largestOut, movement);
+    return day;
   }
-}
 
-export const inDateOrder = (days: Map<Day, FundDay>) =>
-  [...days.values()].sort((a, b) => compareDays(a.date, b.date));
+  return {
+    open,
+    add,
+    lastDate: () => byDaysAway.at(-1)!.date,
+    inOrder: () => Object.values(byDaysAway),
+  };
+}

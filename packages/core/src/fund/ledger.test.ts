@@ -29,6 +29,13 @@ test("overdue shares come first, oldest first, dated today", () => {
   expect(fund.comingUp[0].lines.map(row)).toEqual([["share", 700_00, 700_00]]);
 });
 
+test("a share worth less than a penny is listed, so that it can be ticked", () => {
+  const trips = [aJulyTrip(aCost(1, "2027-01-20", { currency: "INR" }))];
+  expect(outlookOf({ trips }).fund.comingUp[0].lines.map(row)).toEqual([
+    ["share", 1000_00, 1000_00],
+  ]);
+});
+
 test("a saving of nothing is not listed", () => {
   expect(outlookOf({ fund: { monthlySaving: 0 } }).fund.comingUp).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { compareDays, dayInMonth, monthNumber, type Day } from "../dates/day";
+import { groupedBy } from "../group-by";
 import { plus, type Converted } from "../money/exchange";
-import type { Movement, ShareMovement } from "./movements";
+import { shareMovements, type Movement, type ShareMovement } from "./movements";
 import type { FundSchedule } from "./schedule";
 
 /** A movement, and where both lines stand after it. */
@@ -16,13 +17,12 @@ export interface LedgerMonth {
   lines: LedgerLine[];
 }
 
+/** Everything that will move, running on from the money in the fund today. */
 export interface FundLedger {
-  /** Everything that will move, running on from the money in the fund today. */
-  ledger: LedgerLine[];
-  /** The ledger's first lines: shares that were due before today, oldest first. */
-  overdue: LedgerLine<ShareMovement>[];
-  /** The rest of the ledger, by month. */
-  comingUp: LedgerMonth[];
+  /** The first lines: shares that were due before today, oldest first. */
+  readonly overdue: LedgerLine<ShareMovement>[];
+  /** The rest, by month. */
+  readonly comingUp: LedgerMonth[];
 }
 
 const isOverdue = (line: LedgerLine): line is LedgerLine<ShareMovement> =>
@@ -34,14 +34,25 @@ const firstDue = (movement: Movement) =>
 const oldestFirst = (movements: readonly Movement[]) =>
   [...movements].sort((a, b) => compareDays(firstDue(a), firstDue(b)));
 
-export function writeLedger({ today, days, inFundToday }: FundSchedule): FundLedger {
-  const ledger: LedgerLine[] = [];
+const comesIn = ({ amount }: Movement) => amount !== null && amount > 0;
+
+/** On one day, money comes in before it goes out. */
+function movementsByDay({ today, trips, others }: FundSchedule) {
+  const draws = trips.map(({ figures, budgets }) => shareMovements(figures, today).concat(budgets));
+  const goingOut = others.filter((other) => !comesIn(other));
+  return groupedBy(others.filter(comesIn).concat(...draws, goingOut), ({ date }) => date);
+}
+
+function writeLedger(schedule: FundSchedule): FundLedger {
+  const { today, days, inFundToday } = schedule;
+  const byDay = movementsByDay(schedule);
   const overdue: LedgerLine<ShareMovement>[] = [];
   const months = new Map<number, LedgerLine[]>();
   let balance: Converted = inFundToday;
   let withBudgets: Converted = inFundToday;
 
-  for (const { date, movements } of days) {
+  for (const { date } of days) {
+    const movements = byDay.get(date) ?? [];
     const month = monthNumber(date);
     const monthLines = months.get(month) ?? [];
     for (const movement of date === today ? oldestFirst(movements) : movements) {
@@ -50,7 +61,6 @@ export function writeLedger({ today, days, inFundToday }: FundSchedule): FundLed
       withBudgets = plus(withBudgets, movement.amount);
 
       const line: LedgerLine = { movement, balance, withBudgets };
-      ledger.push(line);
       if (isOverdue(line)) overdue.push(line);
       else monthLines.push(line);
     }
@@ -58,5 +68,18 @@ export function writeLedger({ today, days, inFundToday }: FundSchedule): FundLed
   }
 
   const comingUp = [...months].map(([month, lines]) => ({ month: dayInMonth(month, 1), lines }));
-  return { ledger, overdue, comingUp };
+  return { overdue, comingUp };
+}
+
+/** It has a line for every share and few screens show it, so it is written when first read. */
+export function ledgerOnDemand(schedule: FundSchedule): FundLedger {
+  let written: FundLedger | undefined;
+  return {
+    get overdue() {
+      return (written ??= writeLedger(schedule)).overdue;
+    },
+    get comingUp() {
+      return (written ??= writeLedger(schedule)).comingUp;
+    },
+  };
 }

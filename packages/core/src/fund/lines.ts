@@ -1,6 +1,7 @@
-import type { Day } from "../dates/day";
+import { daysBetween, type Day } from "../dates/day";
 import { LIMITS } from "../limits";
 import { plus, type Converted } from "../money/exchange";
+import type { FundDay } from "./fund-days";
 import { countSavingDays, nextSavingDay } from "./saving-days";
 import type { FundSchedule } from "./schedule";
 
@@ -18,7 +19,9 @@ export interface FundStep {
 }
 
 export interface FundLines {
+  /** One for each day of the schedule. */
   steps: FundStep[];
+  after(day: FundDay): FundStep;
   /** The projection starts today, so an earlier day reads as today. */
   on(day: Day): FundStep;
 }
@@ -59,17 +62,16 @@ function stepHolding(steps: readonly FundStep[], day: Day) {
 }
 
 export function drawLines(schedule: FundSchedule): FundLines {
-  const { days, inFundToday, monthlySaving, savingDay } = schedule;
-  const byDate = new Map<Day, FundStep>();
-  let last = openStep(schedule.today, inFundToday, inFundToday);
+  const { today, days, inFundToday, monthlySaving, savingDay } = schedule;
+  const byDaysAway: FundStep[] = [];
+  let last = openStep(today, inFundToday, inFundToday);
 
-  for (const { date, isSavingDay, entered, budgeted } of days) {
+  const steps = days.map(({ date, daysAway, isSavingDay, entered, budgeted }) => {
     const change = plus(entered, isSavingDay ? monthlySaving : 0);
     const withBudgets = plus(last.withBudgets, plus(change, budgeted));
     last = openStep(date, plus(last.balance, change), withBudgets);
-    byDate.set(date, last);
-  }
-  const steps = [...byDate.values()];
+    return (byDaysAway[daysAway] = last);
+  });
   last.backAboveZero = savedUpBy(last, schedule);
   steps.reduceRight(lookAhead);
 
@@ -81,6 +83,6 @@ export function drawLines(schedule: FundSchedule): FundLines {
 
   const between = (day: Day) => ({ ...stepHolding(steps, day), date: day });
   const on = (day: Day) =>
-    byDate.get(day) ?? (day > last.date ? beyondLastStep(day) : between(day));
-  return { steps, on };
+    byDaysAway[daysBetween(today, day)] ?? (day > last.date ? beyondLastStep(day) : between(day));
+  return { steps, after: ({ daysAway }) => byDaysAway[daysAway]!, on };
 }

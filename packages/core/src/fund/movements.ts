@@ -1,6 +1,6 @@
 import { laterOf, type Day } from "../dates/day";
 import type { Minor } from "../money/currency";
-import { less, type Converted, type Exchange } from "../money/exchange";
+import { less, type Converted } from "../money/exchange";
 import type { Cost, Fund, FundEntry, Stay, Trip } from "../plan";
 import { outstandingOf, ownShareOf } from "../trips/cost-figures";
 import type { TripFigures } from "../trips/trip-figures";
@@ -46,23 +46,25 @@ export interface BudgetMovement extends Dated {
 export type TripMovement = ShareMovement | BudgetMovement;
 export type Movement = SavingMovement | OneOffMovement | TripMovement;
 
-/** What a trip still takes from the fund: unpaid shares by due date, then budgets. */
-export function tripMovements(
-  { trip, stays }: TripFigures,
-  { openingDate }: Fund,
-  today: Day,
-  { toHome }: Exchange,
-) {
+/** A trip's unpaid shares: all of them, or those that come out on one day. */
+export function shareMovements({ trip, owed }: TripFigures, today: Day, on?: Day) {
   const movements: TripMovement[] = [];
-  for (const cost of trip.costs) {
-    const share = ownShareOf(trip, cost);
-    const outstanding = share ? outstandingOf(share) : 0;
-    if (outstanding === 0) continue;
+  trip.costs.forEach((cost, at) => {
+    const worth = owed[at];
+    if (worth === undefined) return;
+    if (on && (on === today ? cost.due > today : cost.due !== on)) return;
+
+    const amount = less(0, worth);
+    const outstanding = outstandingOf(ownShareOf(trip, cost)!);
     const overdue = cost.due < today;
     const date = overdue ? today : cost.due;
-    const amount = toHome(-outstanding, cost.currency);
     movements.push({ kind: "share", id: cost.id, date, amount, trip, cost, outstanding, overdue });
-  }
+  });
+  return movements;
+}
+
+export function budgetMovements({ trip, stays }: TripFigures, { openingDate }: Fund, today: Day) {
+  const movements: TripMovement[] = [];
   for (const { stay, rest, ownRest } of stays) {
     // A balance from the stay's last day on already shows what was really spent there.
     if (ownRest === 0 || openingDate >= stay.end) continue;
@@ -89,6 +91,11 @@ export const savingMovements = (fund: Fund, today: Day, until: Day) =>
     amount: fund.monthlySaving,
   }));
 
-/** Whichever takes more money out, the first of equals. */
-export const largerOutgoing = <Kind extends Movement>(first: Kind | null, second: Kind) =>
-  first && (first.amount ?? 0) <= (second.amount ?? 0) ? first : second;
+/** Whichever takes the most money out, the first of equals. */
+export function largestOutgoing<Kind extends Movement>(movements: readonly Kind[]) {
+  let largest: Kind | null = null;
+  for (const movement of movements) {
+    if ((movement.amount ?? 0) < (largest?.amount ?? 0)) largest = movement;
+  }
+  return largest;
+}

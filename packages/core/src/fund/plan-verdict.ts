@@ -1,8 +1,8 @@
 import { compareDays, type Day } from "../dates/day";
 import type { Minor } from "../money/currency";
 import type { FundLines } from "./lines";
-import type { Movement } from "./movements";
-import type { FundSchedule } from "./schedule";
+import { largestOutgoing, type Movement } from "./movements";
+import { drawsOn, type FundSchedule } from "./schedule";
 import type { Gap, Shortfall, TripFunding } from "./trip-verdict";
 
 /** The full-budget line's lowest point, when it is below zero and no upcoming trip is the cause. */
@@ -27,16 +27,16 @@ export interface PlanJudgement {
   gaps: Gap[];
 }
 
-function deepestDip({ days }: FundSchedule, lines: FundLines) {
-  let dip: Dip | null = null;
-  let lowest = 0;
-  for (const { date, largestOut } of days) {
-    const { withBudgets } = lines.on(date);
-    if (withBudgets === null || withBudgets >= lowest) continue;
-    lowest = withBudgets;
-    dip = { kind: "dip", amount: -lowest, date, cause: largestOut };
-  }
-  return dip;
+function deepestDip({ today, trips, others }: FundSchedule, { steps }: FundLines): Dip | null {
+  const lowest = steps.reduce((low, step) => Math.min(low, step.withBudgets ?? 0), 0);
+  if (lowest === 0) return null;
+
+  const { date } = steps.find((step) => step.withBudgets === lowest)!;
+  const cause = largestOutgoing([
+    ...trips.flatMap((trip) => drawsOn(date, trip, today)),
+    ...others.filter((other) => other.date === date),
+  ]);
+  return { kind: "dip", amount: -lowest, date, cause };
 }
 
 export function judgePlan(

@@ -1,15 +1,15 @@
-import { laterOf, shiftMonths, type Day } from "../dates/day";
+import { shiftMonths, type Day } from "../dates/day";
 import type { CurrencyCode, Minor } from "../money/currency";
-import type { Exchange } from "../money/exchange";
-import type { Plan, Trip } from "../plan";
+import { less } from "../money/exchange";
+import type { Fund, Plan } from "../plan";
 import type { TripFigures } from "../trips/trip-figures";
-import { addToDays, inDateOrder, quietDay, type FundDay } from "./fund-days";
-import { largerOutgoing, oneOffMovements, savingMovements, tripMovements } from "./movements";
-import type { TripMovement } from "./movements";
+import { fundCalendar, type FundCalendar, type FundDay } from "./fund-days";
+import { budgetMovements, oneOffMovements, savingMovements, shareMovements } from "./movements";
+import type { Movement, TripMovement } from "./movements";
 
 export const CHART_MONTHS = 24;
 
-/** The plan boiled down to days, from which a forecast is made without reading a cost again. */
+/** The plan boiled down to days, from which a forecast is made without adding up a cost again. */
 export interface FundSchedule {
   today: Day;
   chartEnd: Day;
@@ -19,48 +19,52 @@ export interface FundSchedule {
   savingDay: number;
   /** Today, the chart's last day and each day on which money moves, in order. */
   days: FundDay[];
-  /** The trips that are not over, by start date. */
+  /** By start date. Past ones too, since their overdue shares still count. */
   trips: TripDraws[];
+  /** The savings, then the one-offs. */
+  others: Movement[];
 }
 
 export interface TripDraws {
-  trip: Trip;
-  judgedOn: Day;
-  /** Its budgets, and its largest share on each day that it takes money. */
-  draws: TripMovement[];
+  figures: TripFigures;
+  budgets: TripMovement[];
+  /** The days on which it takes money, in any order. */
+  days: FundDay[];
 }
 
-function drawsOf(movements: readonly TripMovement[]) {
-  const draws: TripMovement[] = [];
-  let last: TripMovement | undefined;
-  for (const movement of movements) {
-    if (movement.amount === 0) continue;
-    const repeats = last?.date === movement.date && last.kind === movement.kind;
-    last = repeats ? largerOutgoing(draws.pop()!, movement) : movement;
-    draws.push(last);
-  }
-  return draws;
+/** Shares are only summed here. There are thousands, so their movements are made on demand. */
+function addTrip(calendar: FundCalendar, figures: TripFigures, fund: Fund, today: Day): TripDraws {
+  const { trip, owed } = figures;
+  const budgets = budgetMovements(figures, fund, today);
+  const days: FundDay[] = [];
+  trip.costs.forEach(({ due }, at) => {
+    const amount = owed[at];
+    if (amount === undefined) return;
+    const day = calendar.add("share", due, less(0, amount));
+    if (amount !== 0) days.push(day);
+  });
+  for (const { kind, date, amount } of budgets) days.push(calendar.add(kind, date, amount));
+  return { figures, budgets, days };
 }
+
+export const drawsOn = (day: Day, { figures, budgets }: TripDraws, today: Day) =>
+  shareMovements(figures, today, day).concat(budgets.filter(({ date }) => date === day));
 
 export function scheduleFund(
   { fund, profile }: Plan,
   figures: readonly TripFigures[],
   inFundToday: Minor,
   today: Day,
-  exchange: Exchange,
 ): FundSchedule {
   const chartEnd = shiftMonths(today, CHART_MONTHS);
-  const days = new Map([today, chartEnd].map((date) => [date, quietDay(date)]));
-  const trips: TripDraws[] = [];
+  const calendar = fundCalendar(today);
+  calendar.open(chartEnd);
 
-  for (const own of figures) {
-    const movements = tripMovements(own, fund, today, exchange);
-    addToDays(days, movements);
-    if (own.status === "past") continue;
-    trips.push({ trip: own.trip, judgedOn: laterOf(own.start, today), draws: drawsOf(movements) });
-  }
-  addToDays(days, oneOffMovements(fund, today));
-  addToDays(days, savingMovements(fund, today, [...days.keys()].reduce(laterOf)));
+  const trips = figures.map((trip) => addTrip(calendar, trip, fund, today));
+  const oneOffs = oneOffMovements(fund, today);
+  for (const { kind, date, amount } of oneOffs) calendar.add(kind, date, amount);
+  const savings = savingMovements(fund, today, calendar.lastDate());
+  for (const { kind, date, amount } of savings) calendar.add(kind, date, amount);
 
   return {
     today,
@@ -69,7 +73,8 @@ export function scheduleFund(
     inFundToday,
     monthlySaving: fund.monthlySaving,
     savingDay: fund.savingDay,
-    days: inDateOrder(days),
+    days: calendar.inOrder(),
     trips,
+    others: savings.concat(oneOffs),
   };
 }

@@ -1,10 +1,10 @@
-import type { Day } from "../dates/day";
+import { laterOf, type Day } from "../dates/day";
 import type { Minor } from "../money/currency";
 import type { Converted } from "../money/exchange";
 import type { Trip } from "../plan";
 import type { FundLines, FundStep } from "./lines";
-import { largerOutgoing, type TripMovement } from "./movements";
-import type { TripDraws } from "./schedule";
+import { largestOutgoing, type TripMovement } from "./movements";
+import { drawsOn, type TripDraws } from "./schedule";
 
 /** The projection is below zero on the day that the trip is judged. */
 export interface Shortfall {
@@ -39,19 +39,20 @@ export interface TripFunding {
 }
 
 /** Where the costs alone fit, it is a budget that opens the gap, however small it is. */
-function causeOfGap({ date, balance }: FundStep, draws: readonly TripMovement[]) {
-  const thatDay = draws.filter((draw) => draw.date === date);
+function causeOfGap({ date, balance }: FundStep, draws: TripDraws, today: Day) {
+  const thatDay = drawsOn(date, draws, today);
   const budgets = thatDay.filter((draw) => draw.kind === "budget");
   const costsFit = balance !== null && balance >= 0;
-  return (costsFit && budgets.length > 0 ? budgets : thatDay).reduce(largerOutgoing);
+  return largestOutgoing(costsFit && budgets.length > 0 ? budgets : thatDay)!;
 }
 
 function tripVerdict(
-  trip: Trip,
+  draws: TripDraws,
   judged: FundStep,
-  draws: TripMovement[],
   lines: FundLines,
+  today: Day,
 ): TripVerdict {
+  const { trip } = draws.figures;
   if (judged.balance === null) return { kind: "waiting" };
   if (judged.balance < 0) {
     const { date, backAboveZero } = judged;
@@ -60,20 +61,22 @@ function tripVerdict(
 
   let worst = judged;
   let lowest = 0;
-  for (const { date } of draws) {
-    const step = lines.on(date);
+  for (const day of draws.days) {
+    const step = lines.after(day);
     if (step.withBudgets === null) return { kind: "waiting" };
-    if (step.withBudgets < lowest || (step.withBudgets === lowest && date < worst.date)) {
+    if (step.withBudgets < lowest || (step.withBudgets === lowest && day.date < worst.date)) {
       worst = step;
       lowest = step.withBudgets;
     }
   }
   if (lowest === 0) return { kind: "covered" };
-  return { kind: "gap", trip, amount: -lowest, date: worst.date, cause: causeOfGap(worst, draws) };
+  const cause = causeOfGap(worst, draws, today);
+  return { kind: "gap", trip, amount: -lowest, date: worst.date, cause };
 }
 
-export function judgeTrip({ trip, judgedOn, draws }: TripDraws, lines: FundLines): TripFunding {
-  const judged = lines.on(judgedOn);
-  const verdict = tripVerdict(trip, judged, draws, lines);
-  return { trip, judgedOn, balance: judged.balance, verdict };
+export function judgeTrip(draws: TripDraws, lines: FundLines, today: Day): TripFunding {
+  const { trip, start } = draws.figures;
+  const judged = lines.on(laterOf(start, today));
+  const verdict = tripVerdict(draws, judged, lines, today);
+  return { trip, judgedOn: judged.date, balance: judged.balance, verdict };
 }

@@ -1,4 +1,4 @@
-import type { Day } from "../dates/day";
+import { daysBetween, type Day } from "../dates/day";
 import type { Minor } from "../money/currency";
 import { plus } from "../money/exchange";
 import { forecastFund, type FundForecast } from "./forecast";
@@ -16,20 +16,22 @@ export interface Trial {
 function withOneOff(schedule: FundSchedule, date: Day, amount: Minor): FundSchedule {
   if (date <= schedule.today) return { ...schedule, inFundToday: schedule.inFundToday + amount };
 
+  const quiet = (day: Day) => quietDay(day, daysBetween(schedule.today, day));
+
   // The schedule ends with the plan, so a later one-off needs the savings up to its day.
   const laterSavings = savingDaysIn(schedule.days.at(-1)!.date, date, schedule.savingDay);
   const days = schedule.days.concat(
-    laterSavings.map((saving) => ({ ...quietDay(saving), isSavingDay: true })),
+    laterSavings.map((saving) => ({ ...quiet(saving), isSavingDay: true })),
   );
 
-  const day = days.find((other) => other.date === date) ?? quietDay(date);
+  const day = days.find((other) => other.date === date) ?? quiet(date);
   const before = days.filter((other) => other.date < date);
   const after = days.filter((other) => other.date > date);
   const changed = { ...day, entered: plus(day.entered, amount) };
   return { ...schedule, days: [...before, changed, ...after] };
 }
 
-/** The forecast as it would be with other amounts. It reads days and trips, never the costs. */
+/** The forecast as it would be with other amounts. It adds up days, never costs. */
 export function tryAmounts(
   { fund }: { fund: { schedule: FundSchedule } },
   { monthlySaving = fund.schedule.monthlySaving, oneOff }: Trial,

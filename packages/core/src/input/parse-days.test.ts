@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { parseDays } from "./parse-days";
 
@@ -29,4 +30,14 @@ test.each([
 test("a field may allow a deficit, or set its own limit", () => {
   expect(parseDays("−2,5", { allowNegative: true })).toEqual({ ok: true, value: -2.5 });
   expect(parseDays("10.5", { max: 10 })).toEqual({ ok: false, problem: "too-large" });
+});
+
+test("any text is refused, or read as exactly the number that it shows", () => {
+  const nearMiss = fc.string({ unit: fc.constantFrom(..."001259.,-+ e"), maxLength: 7 });
+  const readsTrue = fc.property(fc.oneof(nearMiss, fc.string()), (text) => {
+    const parsed = parseDays(text, { allowNegative: true });
+    const shown = Number(text.replace(",", ".").replaceAll(" ", ""));
+    return !parsed.ok || (parsed.value === shown && Math.abs(shown) <= 366);
+  });
+  fc.assert(readsTrue, { seed: 8, numRuns: 5_000 });
 });

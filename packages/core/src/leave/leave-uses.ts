@@ -1,6 +1,6 @@
 import { compareDays, shiftDays, weekdaysIn, type Day, type DaySpan } from "../dates/day";
 import type { Leave, LeaveEntry, Trip } from "../plan";
-import { exactDays, leaveYearStart } from "./accrual";
+import { exactDays, leaveYearStart, openingMonth } from "./accrual";
 
 export interface DatedTrip extends DaySpan {
   trip: Trip;
@@ -42,8 +42,9 @@ const part = (trip: Trip, date: Day, end: Day, taken: number): TripLeave => ({
 
 /** Shares `days` between leave years by weekdays, rounding the earlier part to a half day. */
 function tripParts({ trip, start, end }: DatedTrip, days: number, startMonth: number): TripLeave[] {
-  const newYear = leaveYearStart(start, startMonth, 1);
-  if (end < newYear || weekdaysIn(newYear, end) === 0) return [part(trip, start, end, days)];
+  const crosses = openingMonth(start, startMonth) !== openingMonth(end, startMonth);
+  const newYear = crosses && leaveYearStart(start, startMonth, 1);
+  if (!newYear || weekdaysIn(newYear, end) === 0) return [part(trip, start, end, days)];
 
   const yearEnd = shiftDays(newYear, -1);
   const halves = exactDays((2 * days * weekdaysIn(start, yearEnd)) / weekdaysIn(start, end));
@@ -60,6 +61,6 @@ export function leaveUses(leave: Leave, trips: readonly DatedTrip[]): LeaveUse[]
       return { kind: "other", id, date, days, entry };
     })
     .sort((a, b) => Math.sign(b.days) - Math.sign(a.days));
-  const parts = trips.flatMap((trip) => tripParts(trip, leaveDaysOf(trip), leave.yearStartMonth));
-  return other.concat(parts).sort((a, b) => compareDays(a.date, b.date));
+  const parts = trips.map((trip) => tripParts(trip, leaveDaysOf(trip), leave.yearStartMonth));
+  return other.concat(...parts).sort((a, b) => compareDays(a.date, b.date));
 }

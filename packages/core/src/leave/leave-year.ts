@@ -45,10 +45,14 @@ function leaveLines(uses: readonly LeaveUse[], carriedIn: number, leave: Leave, 
 
   running = carriedIn;
   return uses.map((use): LeaveLine => {
-    running += use.days;
-    const held = use.kind === "trip" ? byEndOfDay.get(use.date)! : running;
-    const left = exactDays(held + earnedBy(use.date, leave));
-    return { left, notEarned: use.date > today && use.days < 0 && left < 0, ...use };
+    const { kind, id, date, days } = use;
+    running += days;
+    const held = kind === "trip" ? byEndOfDay.get(date)! : running;
+    const left = exactDays(held + earnedBy(date, leave));
+    const notEarned = left < 0 && days < 0 && date > today;
+    return kind === "trip"
+      ? { kind, id, date, days, left, notEarned, trip: use.trip, end: use.end }
+      : { kind, id, date, days, left, notEarned, entry: use.entry };
   });
 }
 

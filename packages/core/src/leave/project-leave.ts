@@ -37,7 +37,8 @@ export function projectLeave(leave: Leave, trips: readonly DatedTrip[], today: D
 
   const thisYear = yearOn(today);
   const soFar = sumOfDays(thisYear.lines, (use) => use.date <= today);
-  const lines = [...usesByYear.keys()].flatMap((opening) => yearFrom(opening).lines);
+  const lines: LeaveLine[] = [];
+  for (const opening of usesByYear.keys()) lines.push(...yearFrom(opening).lines);
   const linesById = groupedBy(lines, (line) => line.id);
   return {
     availableToday: exactDays(thisYear.carriedIn + earnedBy(today, leave) + soFar),

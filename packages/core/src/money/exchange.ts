@@ -2,7 +2,7 @@ import type { RateSnapshot } from "../plan";
 import { remembered } from "../remembered";
 import type { CurrencyCode, Minor } from "./currency";
 import { times, type Fraction } from "./fraction";
-import { atRate, rateBetween } from "./rate";
+import { atRate, rateBetween, SAME_CURRENCY, type Rate } from "./rate";
 
 /** An amount in the home currency, or null while it waits for an exchange rate. */
 export type Converted = Minor | null;
@@ -11,9 +11,10 @@ export const plus = (a: Converted, b: Converted) => (a === null || b === null ? 
 
 export const less = (a: Converted, b: Converted) => (a === null || b === null ? null : a - b);
 
+/** Each gives null where a rate is missing. */
 export interface Exchange {
   toHome(amount: Minor, from: CurrencyCode): Converted;
-  /** Null where a rate is missing. */
+  homeRate(from: CurrencyCode): Rate | null;
   unrounded(amount: Fraction, from: CurrencyCode, to?: CurrencyCode): Fraction | null;
 }
 
@@ -22,13 +23,9 @@ export function exchangeInto(home: CurrencyCode, rates: RateSnapshot | null): Ex
   const ratesTo = remembered((to: CurrencyCode) =>
     remembered((from: CurrencyCode) => rateBetween(from, to, rates)),
   );
-  const homeRate = ratesTo(home);
-
-  function toHome(amount: Minor, from: CurrencyCode) {
-    if (from === home || amount === 0) return amount;
-    const rate = homeRate(from);
-    return rate && atRate(amount, rate);
-  }
+  const foreignRate = ratesTo(home);
+  const homeRate = (from: CurrencyCode) => (from === home ? SAME_CURRENCY : foreignRate(from));
+  const toHome = (amount: Minor, from: CurrencyCode) => atRate(amount, homeRate(from));
 
   function unrounded(amount: Fraction, from: CurrencyCode, to = home) {
     if (from === to) return amount;
@@ -36,7 +33,7 @@ export function exchangeInto(home: CurrencyCode, rates: RateSnapshot | null): Ex
     return rate && times(amount, rate);
   }
 
-  return { toHome, unrounded };
+  return { toHome, homeRate, unrounded };
 }
 
 /** Exact, and rounded once with halves away from zero. Null where a rate is missing. */

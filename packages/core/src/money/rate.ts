@@ -1,5 +1,6 @@
 import type { RateSnapshot } from "../plan";
 import { minorPerUnit, type CurrencyCode, type Minor } from "./currency";
+import { ERROR_PER_STEP, surelyRounded } from "./estimate";
 import { dividedBy, rounded, times, wholeFraction, type Fraction } from "./fraction";
 
 /** What one minor unit of a currency is worth in those of another. */
@@ -7,9 +8,8 @@ export interface Rate extends Fraction {
   roughly: number;
 }
 
+export const SAME_CURRENCY: Rate = { over: 1n, under: 1n, roughly: 1 };
 const DECIMAL = /^(\d+)(?:\.(\d+))?$/;
-/** Well above the relative error of the four roundings in an estimate. */
-const DOUBLE_ERROR = 16 * Number.EPSILON;
 
 function minorPerDollar(currency: CurrencyCode, rates: RateSnapshot | null): Fraction | null {
   const [, whole = "0", fraction = ""] = DECIMAL.exec(rates?.perDollar[currency] ?? "") ?? [];
@@ -29,10 +29,13 @@ export function rateBetween(
   return { over, under, roughly: Number(over) / Number(under) };
 }
 
-/** Exact. Doubles are much quicker, and round the same way unless a half is within their error. */
-export function atRate(amount: Minor, rate: Rate): Minor {
+/** Exact. Doubles are much quicker, so fractions settle only what is too close to call. */
+export function atRate(amount: Minor, rate: Rate | null): Minor | null {
+  if (rate === SAME_CURRENCY || amount === 0) return amount;
+  if (rate === null) return null;
   const estimate = amount * rate.roughly;
-  const nearest = Math.floor(estimate + 0.5);
-  const isCertain = Math.abs(estimate - nearest) + Math.abs(estimate) * DOUBLE_ERROR < 0.5;
-  return isCertain ? nearest : rounded(times(wholeFraction(amount), rate));
+  return (
+    surelyRounded(estimate, Math.abs(estimate) * ERROR_PER_STEP) ??
+    rounded(times(wholeFraction(amount), rate))
+  );
 }

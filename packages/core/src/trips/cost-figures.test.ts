@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { aCost, aJulyTrip, outlookOf, TODAY } from "../../test/builders";
-import { costFigures, tickMustAsk } from "./cost-figures";
+import { costFigures, ownShareOf, tickMustAsk } from "./cost-figures";
 
 const figuresOf = (cost, parts) => costFigures(outlookOf(parts), aJulyTrip(cost), cost);
 
@@ -24,6 +24,14 @@ test("a cost among others is neither paid nor owed", () => {
   const cost = aCost(90_00, "2027-01-01", { shares: [{ seat: 1, amount: 90_00, paid: 0 }] });
   expect(figuresOf(cost)).toMatchObject({ ownShare: 0, paid: false, overdue: false });
 });
+
+test.each([[[0, 1, 2]], [[2, 3]], [[0, 2]], [[0, 2, 3]], [[0, 1]], [[0, 1, 3]], [[3, 4]]])(
+  "seat 2 gets its own share or none among seats %j",
+  (seats) => {
+    const shares = seats.map((seat) => ({ seat }));
+    expect(ownShareOf({ seat: 2 }, { shares })).toBe(shares[seats.indexOf(2)]);
+  },
+);
 
 test("a share with no rate is still known to be overdue", () => {
   const figures = figuresOf(aCost(5000, "2027-01-01", { currency: "JPY" }), { rates: null });

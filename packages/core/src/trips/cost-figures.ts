@@ -1,7 +1,7 @@
 import type { Day } from "../dates/day";
 import type { Minor } from "../money/currency";
 import type { Converted, Exchange } from "../money/exchange";
-import type { Cost, Fund, Share, Trip } from "../plan";
+import type { Cost, Fund, Seat, Share, Trip } from "../plan";
 
 /** One cost as the user sees it, in the home currency. */
 export interface CostFigures {
@@ -16,8 +16,13 @@ export interface CostFigures {
   allYours: boolean;
 }
 
-export const ownShareOf = (trip: Trip, cost: Cost) =>
-  cost.shares.find((share) => share.seat === trip.seat);
+const shareOfSeat = (shares: Share[], seat: Seat) => shares.find((share) => share.seat === seat);
+
+export function ownShareOf({ seat }: Trip, { shares }: Cost) {
+  // Shares are in seat order, so where nobody is left out, the seat gives the place.
+  const likely = shares[Math.max(0, seat - (shares[0]?.seat ?? 0))];
+  return likely?.seat === seat ? likely : shareOfSeat(shares, seat);
+}
 
 export const outstandingOf = (share: Share): Minor => Math.max(0, share.amount - share.paid);
 

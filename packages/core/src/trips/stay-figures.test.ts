@@ -1,16 +1,13 @@
 import { expect, test } from "vitest";
-import { aCost, aStay, RATES, TODAY } from "../../test/builders";
-import { exchangeInto } from "../money/exchange";
-import { stayFigures } from "./stay-figures";
+import { aCost, aStay, aTrip, outlookOf, RATES, TODAY } from "../../test/builders";
 
 function figuresOf(budget, costs, { members = 1, rates = RATES } = {}) {
-  const linked = costs.map(([amount, currency]) => aCost(amount, TODAY, { currency }));
-  return stayFigures(
-    aStay("2027-07-10", "2027-07-17", ...budget),
-    linked,
-    members,
-    exchangeInto("GBP", rates),
+  const stay = aStay("2027-07-10", "2027-07-17", ...budget);
+  const linked = costs.map(([amount, currency]) =>
+    aCost(amount, TODAY, { currency, stayId: stay.id }),
   );
+  const trips = [aTrip([stay], linked, { people: members })];
+  return outlookOf({ trips, rates }).trips[0].stays[0];
 }
 
 test("costs count against the budget until they pass it", () => {

@@ -4,10 +4,13 @@ import { LIMITS } from "../limits";
 export type TripPhase = "planned" | "ongoing" | "past";
 
 /** From the first start to the last end of one or more stays. */
-export const spanOf = (stays: readonly DaySpan[]): DaySpan => ({
-  start: stays.map((stay) => stay.start).reduce(earlierOf),
-  end: stays.map((stay) => stay.end).reduce(laterOf),
-});
+export function spanOf(stays: readonly DaySpan[]): DaySpan {
+  const { start, end } = stays.reduce((span, stay) => ({
+    start: earlierOf(span.start, stay.start),
+    end: laterOf(span.end, stay.end),
+  }));
+  return { start, end };
+}
 
 export const statusOn = ({ start, end }: DaySpan, today: Day): TripPhase =>
   today < start ? "planned" : today <= end ? "ongoing" : "past";
