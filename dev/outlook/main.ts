@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { resolve } from "node:path";
+import { answer, warmUp } from "./answer";
 import { parsePlanFile } from "./plan-file";
 import { median, millisText, timed } from "./timing";
 import { toPlan } from "./to-plan";
@@ -20,11 +21,17 @@ function readPlans(file: string) {
 }
 
 const planFile = process.argv[2] ?? giveUp("Usage: npm run -s outlook -- FILE");
-const runs = readPlans(planFile).map((written) => {
-  const plan = toPlan(written);
-  return timed(() => toResult(plan, written.today, written.ask));
+const plans = readPlans(planFile);
+const toQuestions = () => plans.map((it) => ({ plan: toPlan(it), today: it.today, ask: it.ask }));
+
+// The warm-up has copies of its own, so that what is timed has not been read before.
+const questions = toQuestions();
+warmUp(toQuestions());
+const runs = questions.map((question) => {
+  const { value, ms } = timed(() => answer(question));
+  return { result: toResult(value), ms };
 });
 
-const answers = runs.map((run) => run.value);
-console.log(JSON.stringify(answers, null, 2));
+const results = runs.map((run) => run.result);
+console.log(JSON.stringify(results, null, 2));
 console.error(millisText(median(runs.map((run) => run.ms))));

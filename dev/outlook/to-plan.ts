@@ -60,8 +60,7 @@ const toTrip = (trip: WrittenTrip): Trip => ({
     .sort((a, b) => compareDays(a.due, b.due)),
 });
 
-/** The plan that the database would send the app for what the file describes. */
-export const toPlan = ({ today, home, rates, fund, leave, trips }: WrittenPlan): Plan => ({
+const planFor = ({ today, home, rates, fund, leave, trips }: WrittenPlan): Plan => ({
   profile: { id: "me", email: "planner@example.com", name: "Planner", currency: home },
   fund: {
     openingBalance: toMinor(fund.openingBalance, home),
@@ -95,3 +94,6 @@ export const toPlan = ({ today, home, rates, fund, leave, trips }: WrittenPlan):
   friends: [],
   friendTrips: [],
 });
+
+/** The plan as the app would get it. Going through JSON also lays it out in memory the same way. */
+export const toPlan = (written: WrittenPlan): Plan => JSON.parse(JSON.stringify(planFor(written)));

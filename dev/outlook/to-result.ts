@@ -1,5 +1,5 @@
-import { projectPlan, toDecimal } from "@leeway/core";
-import type { Converted, Day, Plan, TripOutlook } from "@leeway/core";
+import { toDecimal, type Converted, type FundStep, type TripOutlook } from "@leeway/core";
+import type { Answer } from "./answer";
 
 const COVER = {
   covered: "covered",
@@ -9,16 +9,15 @@ const COVER = {
 };
 
 /** A plan's main figures as plain JSON, with null for any that waits for a rate. */
-export function toResult(plan: Plan, today: Day, ask: readonly Day[]) {
-  const { currency, fund, leave, trips } = projectPlan(plan, today);
+export function toResult({ outlook, days, nextYear }: Answer) {
+  const { currency, fund, leave, trips } = outlook;
   const text = (amount: Converted = null) => (amount === null ? null : toDecimal(amount, currency));
 
-  function dayResult(day: Day) {
-    // A projection only looks forward, so an earlier day needs one made from that day.
-    const { fundOn } = day < today ? projectPlan(plan, day).fund : fund;
-    const { balance, withBudgets, free } = fundOn(day);
-    return { balance: text(balance), withBudgets: text(withBudgets), spare: text(free) };
-  }
+  const dayResult = ({ balance, withBudgets, free }: FundStep) => ({
+    balance: text(balance),
+    withBudgets: text(withBudgets),
+    spare: text(free),
+  });
 
   const tripResult = ({ status, total, share, funding, leaveDays, leaveAfter }: TripOutlook) => ({
     status,
@@ -34,14 +33,14 @@ export function toResult(plan: Plan, today: Day, ask: readonly Day[]) {
 
   return {
     fund: {
-      on: Object.fromEntries([today, ...ask].map((day) => [day, dayResult(day)])),
+      on: Object.fromEntries(days.map((day) => [day.date, dayResult(day)])),
       fix: { oneOff: text(fund.fix?.oneOff), extraMonthly: text(fund.fix?.extraMonthly) },
     },
     leave: {
       availableToday: leave.availableToday,
       yearEnd: leave.thisYear.leftAtEnd,
       lostAtYearEnd: leave.thisYear.lost,
-      nextYearEnd: leave.yearAhead(1).leftAtEnd,
+      nextYearEnd: nextYear.leftAtEnd,
     },
     trips: Object.fromEntries(trips.map((outlook) => [outlook.trip.id, tripResult(outlook)])),
   };

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { answer } from "./answer";
 import { writtenPlan } from "./plan-file";
 import { toPlan } from "./to-plan";
 import { toResult } from "./to-result";
@@ -17,6 +18,7 @@ describe.each([
 
   test.each(cases)("$name", (worked) => {
     const written = writtenPlan.parse(worked.plan);
-    expect(toResult(toPlan(written), written.today, written.ask)).toStrictEqual(worked.expect);
+    const result = toResult(answer({ ...written, plan: toPlan(written) }));
+    expect(result).toStrictEqual(worked.expect);
   });
 });
