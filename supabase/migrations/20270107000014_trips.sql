@@ -1,14 +1,20 @@
+-- Ties go to the hue worn longest ago, so that neighbours on the calendar differ.
 create function private.least_used_hue(user_id uuid, today date)
 returns integer language sql stable
 return (
   select h.hue
   from generate_series(0, 7) h (hue)
   left join (
-    select t.hue from public.trip_members m join public.trips t on t.id = m.trip_id
+    select t.hue, max(s.end_date) as last_day
+    from public.trip_members m
+    join public.trips t on t.id = m.trip_id
+    join public.stays s on s.trip_id = t.id
     where m.user_id = least_used_hue.user_id
-      and exists (select from public.stays s where s.trip_id = t.id and s.end_date >= today)
+    group by t.id
   ) used on used.hue = h.hue
-  group by h.hue order by count(used.hue), h.hue limit 1
+  group by h.hue
+  order by count(*) filter (where used.last_day >= today), max(used.last_day) nulls first, h.hue
+  limit 1
 );
 
 create function public.plan_trip(

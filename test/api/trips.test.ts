@@ -56,14 +56,14 @@ test("a refused first stay leaves no trip", async () => {
   expect((await planOf(owner)).trips).toEqual([]);
 });
 
-test("a trip takes the hue least used by those that are not over", async () => {
+test("a trip takes the hue least used by those that are not over, then worn longest ago", async () => {
   const owner = await newPlanner();
   const past = { start_date: "2054-01-01", end_date: "2054-01-02" };
   const hues = [];
   for (const dates of [{}, past, ...Array(9).fill({})]) {
     hues.push((await tripOf(owner, await addTrip(owner, dates))).hue);
   }
-  expect(hues).toEqual([0, 1, 1, 2, 3, 4, 5, 6, 7, 0, 1]);
+  expect(hues).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 1, 0, 1]);
 });
 
 test("one edit sets the title and the owner's own leave days, and leaves the cover", async () => {
