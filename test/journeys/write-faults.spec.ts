@@ -1,5 +1,4 @@
-import { newClient } from "../support/accounts";
-import { expectDeviceCleared, signIn } from "../support/device";
+import { expectDeviceCleared, expireSession, signIn } from "../support/device";
 import { expect, test } from "../support/journey";
 import { addTrip, newPlanner, planOf } from "../support/plans";
 import {
@@ -21,17 +20,6 @@ const dropRequest = (route) => route.abort();
 const dropReply = (route) => route.fetch().then(() => route.abort());
 const failOnServer = (route) => route.fulfill({ status: 500, json: {} });
 
-/** Ends the session on the server, so that it can't be renewed, and turns its token down. */
-async function expireSession(route) {
-  const request = route.request();
-  await newClient().auth.admin.signOut(request.headers().authorization.split(" ")[1], "local");
-  await route.fulfill(
-    request.url().includes("/auth/")
-      ? { status: 403, json: { error_code: "bad_jwt", msg: "token is expired" } }
-      : { status: 401, json: { message: "JWT expired" } },
-  );
-}
-
 const control = (page, name) => button(page, name).or(checkbox(page, name)).last();
 
 /** Both taps arrive before the first has been drawn. */
@@ -40,6 +28,7 @@ async function tapTwice(target) {
   await target.evaluate((element) => [element.click(), element.click()]);
 }
 
+test.describe.configure({ mode: "parallel" });
 test.beforeEach(({ errors }) => errors.allow(/Failed to load resource|Failed to fetch/));
 
 for (const [name, write] of Object.entries(WRITES)) {

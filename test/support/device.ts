@@ -1,6 +1,6 @@
-// The device's side of a journey: its network, and what it has stored.
-import type { Page } from "@playwright/test";
-import type { Account, Login } from "./accounts";
+// The device's side of a journey: its network, its session and what it has stored.
+import type { Page, Route } from "@playwright/test";
+import { newClient, type Account, type Login } from "./accounts";
 import { expect } from "./journey";
 import { stack } from "./stack";
 import { button, field, fill, press } from "./trip-screens";
@@ -34,6 +34,18 @@ export const expectStored = (page: Page, text: string) =>
 export async function expectDeviceCleared(page: Page, { id }: Account) {
   await expect(button(page, "Email me a code")).toBeVisible();
   await expect.poll(() => stores(page, id), "the device stores the account").toBe(false);
+}
+
+/** Ends the session on the server, so that it can't be renewed, and turns its token down. */
+export async function expireSession(route: Route) {
+  const request = route.request();
+  const token = request.headers().authorization!.replace("Bearer ", "");
+  await newClient().auth.admin.signOut(token, "local");
+  await route.fulfill(
+    request.url().includes("/auth/")
+      ? { status: 403, json: { error_code: "bad_jwt", msg: "token is expired" } }
+      : { status: 401, json: { message: "JWT expired" } },
+  );
 }
 
 /** On the welcome page, or with no `email` in the sheet that asks to sign in again. */

@@ -22,5 +22,5 @@ export const signIn = {
   ended: "You were signed out. Sign in again to carry on.",
   linkWaiting: "Sign in or create an account, and your link opens next.",
   again: "Sign in again",
-  againWhy: "What you entered is still there. Sign in as {email}, then save it.",
+  againWhy: "Sign in as {email}, then try again. Anything you entered is still there.",
 } as const;
