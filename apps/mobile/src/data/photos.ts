@@ -41,11 +41,11 @@ async function removePaths(paths: string[]) {
   if (paths.length > 0) await send(() => bucket().remove(paths).then(withStatus));
 }
 
-/** Call it before deleting a trip that has a `photoUrl`: afterwards nobody may touch its folder. */
+/** Call it before deleting a trip: afterwards nobody may touch its folder. */
 export const removeTripPhotos = (tripId: string) => storedPaths(tripId).then(removePaths);
 
 /** Asks the server which photo is in use, since a write that seemed to fail may have landed. */
-async function removeUnused(tripId: string) {
+export async function removeUnusedPhotos(tripId: string) {
   const paths = await storedPaths(tripId);
   const { photo_url } = (await send((signal) =>
     supabase()
@@ -67,14 +67,10 @@ export async function uploadTripPhoto(tripId: string, name: string, jpeg: ArrayB
     await send(() => bucket().upload(path, jpeg, options).then(withStatus), LONG_ANSWER_MS);
     await callRpc("set_trip_photo", { trip_id: tripId, photo_url: addressOf(path) });
   } catch (error) {
-    if (failureOf(error).code !== "unreachable") await removeUnused(tripId).catch(() => {});
+    if (failureOf(error).code !== "unreachable") await removeUnusedPhotos(tripId).catch(() => {});
     throw error;
   }
-  await removeUnused(tripId);
 }
 
-/** The files go first, so that a trip with no `photoUrl` has none left behind. */
-export async function chooseStockPhoto(tripId: string, key: string) {
-  await removeTripPhotos(tripId);
-  await callRpc("set_trip_photo", { trip_id: tripId, stock_photo_key: key });
-}
+export const chooseStockPhoto = (tripId: string, key: string) =>
+  callRpc("set_trip_photo", { trip_id: tripId, stock_photo_key: key });

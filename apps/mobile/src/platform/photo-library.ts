@@ -6,7 +6,8 @@ import {
 } from "expo-image-picker";
 
 /** Sharp across a phone's width, and even pure noise stays well under the bucket's 5 MB. */
-const MOST_PIXELS = 1600 * 1200;
+const USUAL_WIDTH = 1600;
+const MOST_PIXELS = USUAL_WIDTH * 1200;
 const JPEG_QUALITY = 0.8;
 
 export type LibraryProblem = "denied" | "unreadable";
@@ -27,7 +28,9 @@ export async function pickLibraryPhoto(): Promise<ArrayBuffer | LibraryProblem |
 async function redraw({ uri, width, height }: ImagePickerAsset) {
   const context = ImageManipulator.manipulate(uri);
   const scale = Math.sqrt(MOST_PIXELS / (width * height));
-  if (scale < 1) context.resize({ width: Math.round(width * scale) });
+  // The picker gives no size, or a negative one, for a file whose header the system can't read.
+  if (width <= 0) context.resize({ width: USUAL_WIDTH });
+  else if (scale < 1) context.resize({ width: Math.round(width * scale) });
   const image = await context.renderAsync().finally(() => context.release());
   const { base64 = "" } = await image
     .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true })

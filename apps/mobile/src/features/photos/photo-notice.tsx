@@ -36,12 +36,13 @@ export function PhotoNotice({ problem }: { problem: PhotoProblem | null }) {
       </Notice>
     );
   }
+  const signedInSince = problem.failure.code === "session_ended";
   return (
     <Notice
       alert
       tone="danger"
       title={t("photos.unfinished")}
-      message={failureText(problem.failure)}
+      message={signedInSince ? undefined : failureText(problem.failure)}
     >
       <Button
         kind="outline"

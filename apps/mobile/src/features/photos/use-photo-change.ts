@@ -8,9 +8,9 @@ import { goBack } from "@/features/shell/go-back";
 import { t } from "@/i18n/translate";
 import { type LibraryProblem, pickLibraryPhoto } from "@/platform/photo-library";
 import { useAppDispatch } from "@/store/hooks";
-import { write } from "@/store/sync";
 import { showSnack } from "@/ui/snackbar";
 
+import { changePhoto } from "./change-photo";
 import type { StockPhotoKey } from "./covers";
 
 type Source = StockPhotoKey | "library";
@@ -35,9 +35,9 @@ export function usePhotoChange(tripId: string) {
   }
 
   // An upload can outlast its sheet. It must then close no other screen, and still report a failure.
-  function save(source: Source, request: () => Promise<void>) {
+  function save(source: Source, request: () => Promise<unknown>) {
     begin(source);
-    dispatch(write(request)).then(
+    dispatch(changePhoto(tripId, request)).then(
       () => navigation.isFocused() && goBack(),
       (failure: Failure) => {
         const retry = () => save(source, request);

@@ -1,12 +1,12 @@
 export const photos = {
   photo: "Photo",
   change: "Change photo",
-  changeFor: "Change photo of {title}",
   title: "Trip photo",
   library: "Choose from your library",
-  privacy: "Members and friends see this photo. Its location data is removed.",
+  privacy: "Members and friends see it, without its location.",
   builtIn: "Built-in photos",
   unfinished: "Couldn’t finish changing the photo",
+  oldOneKept: "Photo changed, but the old one couldn’t be deleted",
   offline: "You’re offline. You can change the photo once you’re back online.",
   denied: {
     title: "Leeway can’t open your photos",
