@@ -18,14 +18,22 @@ interface Props {
 
 /** A month's name and days. Each weekday is one text of several lines, to keep native views few. */
 export function MonthNumbers({ month, cellWidth, byDay, today }: Props) {
-  const { onPrimary } = useColors();
-  const fontSize = Math.min(11, Math.round(cellWidth * 0.595));
+  const { muted, onPrimary } = useColors();
+  const fontSize = Math.max(8, Math.floor(cellWidth * 0.6));
 
-  function line({ day }: DayCell, index: number) {
+  const inks = {
+    free: { color: muted, fontWeight: "400" },
+    away: { color: ON_PHOTO.text, fontWeight: "500" },
+    today: { color: onPrimary, fontWeight: "500" },
+  } as const;
+  const inkOn = (day = "") => inks[day === today ? "today" : byDay.has(day) ? "away" : "free"];
+
+  // Only a day that differs from the top one needs a span, so a full year costs no more to draw.
+  function line({ day }: DayCell, index: number, [top]: DayCell[]) {
     const text = `${index > 0 ? "\n" : ""}${dayOfMonth(day)}`;
-    if (day !== today && !byDay.has(day)) return text;
+    if (inkOn(day) === inkOn(top?.day)) return text;
     return (
-      <Span key={day} style={[styles.marked, day === today && { color: onPrimary }]}>
+      <Span key={day} style={inkOn(day)}>
         {text}
       </Span>
     );
@@ -39,11 +47,11 @@ export function MonthNumbers({ month, cellWidth, byDay, today }: Props) {
       {[...groupedBy(month.cells, (cell) => cell.column)].map(([column, cells]) => (
         <Text
           key={column}
-          ink="muted"
           align="center"
           allowFontScaling={false}
           style={[
             styles.weekday,
+            inkOn(cells[0]?.day),
             {
               fontSize,
               // Twice the cell's width, so that no font can wrap a number.
@@ -63,6 +71,11 @@ export function MonthNumbers({ month, cellWidth, byDay, today }: Props) {
 const styles = StyleSheet.create({
   month: { position: "absolute" },
   name: { fontSize: 14, lineHeight: NAME_HEIGHT },
-  weekday: { position: "absolute", lineHeight: WEEK_HEIGHT, includeFontPadding: false },
-  marked: { color: ON_PHOTO.text, fontWeight: "500" },
+  weekday: {
+    position: "absolute",
+    lineHeight: WEEK_HEIGHT,
+    // Tight digits leave a gap between one day and the next.
+    letterSpacing: -0.3,
+    includeFontPadding: false,
+  },
 });
