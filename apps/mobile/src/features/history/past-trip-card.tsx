@@ -1,13 +1,12 @@
 import { type CurrencyCode, daysBetween, type TripOutlook } from "@leeway/core";
-import { StyleSheet } from "react-native";
 
 import { CoverCard } from "@/features/photos/cover-card";
-import { ownShareText, whenText } from "@/features/trips/trip-text";
+import { priceText, whenText } from "@/features/trips/trip-text";
 import { numberText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
-import { Column, Row } from "@/ui/layout";
+import { Row } from "@/ui/layout";
 import { Text } from "@/ui/text";
-import { TYPE } from "@/ui/tokens";
+import { SPACE } from "@/ui/tokens";
 
 export function PastTripCard({ past, currency }: { past: TripOutlook; currency: CurrencyCode }) {
   const nights = daysBetween(past.start, past.end);
@@ -16,29 +15,15 @@ export function PastTripCard({ past, currency }: { past: TripOutlook; currency: 
       trip={past.trip}
       tag={t("trips.stays.nights", { count: nights, number: numberText(nights) })}
     >
-      <Row gap="md" align="flex-start">
-        <Column grow gap="xs">
-          <Text variant="heading" numberOfLines={2}>
-            {past.trip.title}
-          </Text>
-          <Text variant="caption" ink="muted">
-            {whenText(past, past.start)}
-          </Text>
-        </Column>
-        <Column gap="xs" style={styles.share}>
-          <Text variant="strong" align="right" tabular style={styles.amount}>
-            {ownShareText(past, currency)}
-          </Text>
-          <Text variant="caption" ink="muted" align="right">
-            {t("history.share")}
-          </Text>
-        </Column>
+      <Text variant="heading" numberOfLines={2}>
+        {past.trip.title}
+      </Text>
+      <Row spread wrap style={{ columnGap: SPACE.md, rowGap: SPACE.xs }}>
+        <Text variant="caption" ink="muted">
+          {whenText(past, past.start)}
+        </Text>
+        <Text variant="caption">{priceText(past, currency)}</Text>
       </Row>
     </CoverCard>
   );
 }
-
-const styles = StyleSheet.create({
-  share: { maxWidth: "55%" },
-  amount: { lineHeight: TYPE.heading.lineHeight },
-});

@@ -10,24 +10,28 @@ import { SPACE } from "@/ui/tokens";
 
 export function YearTotals({ totals, currency }: { totals: TripYear; currency: CurrencyCode }) {
   const { year, trips, share, leaveDays } = totals;
-  const figures = [
-    [t("history.trips"), numberText(trips.length)],
-    [t("history.share"), share === null ? t("trips.detail.noRate") : moneyText(share, currency)],
-    [t("history.leaveUsed"), daysText(leaveDays)],
-  ];
   return (
     <View style={styles.year}>
       <SectionHeading title={year} />
       <Panel gap="md" style={styles.panel}>
-        {figures.map(([label, value]) => (
-          <View key={label} accessible style={styles.figure}>
-            <Text variant="caption" ink="muted">
-              {label}
-            </Text>
-            <Text variant="heading">{value}</Text>
-          </View>
-        ))}
+        <Total of="trips" value={numberText(trips.length)} />
+        <Total
+          of="share"
+          value={share === null ? t("trips.detail.noRate") : moneyText(share, currency)}
+        />
+        <Total of="leaveUsed" value={daysText(leaveDays)} />
       </Panel>
+    </View>
+  );
+}
+
+function Total({ of, value }: { of: "trips" | "share" | "leaveUsed"; value: string }) {
+  return (
+    <View accessible style={styles[of]}>
+      <Text variant="caption" ink="muted">
+        {t(`history.${of}`)}
+      </Text>
+      <Text variant="heading">{value}</Text>
     </View>
   );
 }
@@ -35,5 +39,8 @@ export function YearTotals({ totals, currency }: { totals: TripYear; currency: C
 const styles = StyleSheet.create({
   year: { marginTop: -SPACE.sm, marginBottom: SPACE.lg },
   panel: { flexDirection: "row", flexWrap: "wrap" },
-  figure: { flexGrow: 1, maxWidth: "100%" },
+  // Only the middle grows, so that the columns of all years line up.
+  trips: { minWidth: "20%" },
+  share: { flexGrow: 1, maxWidth: "100%" },
+  leaveUsed: { minWidth: "29%" },
 });
