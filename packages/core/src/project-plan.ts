@@ -1,16 +1,15 @@
-import { compareDays, type Day } from "./dates/day";
+import type { Day } from "./dates/day";
 import { forecastFund, type FundForecast } from "./fund/forecast";
 import { fundToday, type FundToday } from "./fund/fund-today";
 import { ledgerOnDemand, type FundLedger } from "./fund/ledger";
 import { scheduleFund, type FundSchedule } from "./fund/schedule";
 import type { TripFunding } from "./fund/trip-verdict";
-import { leaveDaysOf } from "./leave/leave-uses";
 import { projectLeave, type LeaveOutlook } from "./leave/project-leave";
 import type { CurrencyCode } from "./money/currency";
 import { exchangeInto, type Exchange } from "./money/exchange";
 import { staleRatesDate } from "./money/stale-rates";
 import type { Plan, Trip } from "./plan";
-import { tripFigures, type TripFigures } from "./trips/trip-figures";
+import type { TripFigures } from "./trips/trip-figures";
 
 /** A plan seen from one day. Every badge, chart, list and reminder reads this, so they agree. */
 export interface Outlook {
@@ -31,10 +30,9 @@ export interface Outlook {
   leave: LeaveOutlook;
 }
 
-export interface TripOutlook extends Omit<TripFigures, "owed"> {
+export interface TripOutlook extends TripFigures {
   /** Null once the trip is over. */
   funding: TripFunding | null;
-  leaveDays: number;
   leaveFollowsDates: boolean;
   /** The leave left once the trip begins. Null after that. */
   leaveAfter: number | null;
@@ -48,13 +46,15 @@ export interface FundOutlook extends FundToday, FundLedger, FundForecast {
   schedule: FundSchedule;
 }
 
-function projectFund(plan: Plan, trips: readonly TripFigures[], today: Day): FundOutlook {
+function projectFund(plan: Plan, today: Day, exchange: Exchange): FundOutlook {
   const now = fundToday(plan.fund, today);
-  const schedule = scheduleFund(plan, trips, now.inFundToday, today);
-  const ended = trips.filter(({ status, end }) => status === "past" && end > plan.fund.openingDate);
+  const schedule = scheduleFund(plan, now.inFundToday, today, exchange);
+  const ended = schedule.trips.filter(
+    ({ figures }) => figures.status === "past" && figures.end > plan.fund.openingDate,
+  );
   // Spreading the ledger would read it.
   return Object.assign(ledgerOnDemand(schedule), {
-    endedSinceUpdate: ended.at(-1)?.trip ?? null,
+    endedSinceUpdate: ended.at(-1)?.figures.trip ?? null,
     schedule,
     ...now,
     ...forecastFund(schedule),
@@ -64,16 +64,14 @@ function projectFund(plan: Plan, trips: readonly TripFigures[], today: Day): Fun
 export function projectPlan(plan: Plan, today: Day): Outlook {
   const { currency } = plan.profile;
   const exchange = exchangeInto(currency, plan.rates);
-  const figures = plan.trips
-    .map((trip) => tripFigures(trip, today, exchange))
-    .sort((a, b) => a.daysAway - b.daysAway || compareDays(a.end, b.end));
-  const fund = projectFund(plan, figures, today);
+  const fund = projectFund(plan, today, exchange);
+  const figures = fund.schedule.trips.map((trip) => trip.figures);
   const leave = projectLeave(plan.leave, figures, today);
 
   const fundingOf = new Map(fund.trips.map((funding) => [funding.trip, funding]));
   const trips = figures.map((own): TripOutlook => {
     // Named one by one, since a spread is far slower.
-    const { trip, start, end, status, daysAway, total, share, stays } = own;
+    const { trip, start, end, status, daysAway, total, share, stays, leaveDays } = own;
     const leaveLines = leave.linesOfTrip(trip.id);
     return {
       trip,
@@ -85,7 +83,7 @@ export function projectPlan(plan: Plan, today: Day): Outlook {
       share,
       stays,
       funding: fundingOf.get(trip) ?? null,
-      leaveDays: leaveDaysOf(own),
+      leaveDays,
       leaveFollowsDates: trip.leaveDays === null,
       leaveAfter: status === "planned" ? (leaveLines[0]?.left ?? null) : null,
       leaveNotEarned: leaveLines.some((line) => line.notEarned),

@@ -49,7 +49,7 @@ export function forecastFund(schedule: FundSchedule): FundForecast {
   const lines = drawLines(schedule);
   const trips = schedule.trips
     .filter(({ figures }) => figures.status !== "past")
-    .map((trip) => judgeTrip(trip, lines, schedule.today));
+    .map((trip) => judgeTrip(trip, lines, schedule));
   return {
     inFundToday: schedule.inFundToday,
     projectedToday: lines.on(schedule.today).balance,

@@ -22,8 +22,6 @@ export const quietDay = (date: Day, daysAway: number): FundDay => ({
   budgeted: 0,
 });
 
-export type FundCalendar = ReturnType<typeof fundCalendar>;
-
 /** Sums movements by day. Each day is filed under its distance from today, which saves a sort. */
 export function fundCalendar(today: Day) {
   const first = dayNumber(today);

@@ -1,7 +1,7 @@
 import { compareDays, dayInMonth, monthNumber, type Day } from "../dates/day";
 import { groupedBy } from "../group-by";
 import { plus, type Converted } from "../money/exchange";
-import { shareMovements, type Movement, type ShareMovement } from "./movements";
+import { tripMovements, type Movement, type ShareMovement } from "./movements";
 import type { FundSchedule } from "./schedule";
 
 /** A movement, and where both lines stand after it. */
@@ -37,8 +37,9 @@ const oldestFirst = (movements: readonly Movement[]) =>
 const comesIn = ({ amount }: Movement) => amount !== null && amount > 0;
 
 /** On one day, money comes in before it goes out. */
-function movementsByDay({ today, trips, others }: FundSchedule) {
-  const draws = trips.map(({ figures, budgets }) => shareMovements(figures, today).concat(budgets));
+function movementsByDay(schedule: FundSchedule) {
+  const { trips, others } = schedule;
+  const draws = trips.map(({ figures }) => tripMovements(figures, schedule));
   const goingOut = others.filter((other) => !comesIn(other));
   return groupedBy(others.filter(comesIn).concat(...draws, goingOut), ({ date }) => date);
 }

@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from "../dates/day";
+import { dayNumber, type Day } from "../dates/day";
 import { LIMITS } from "../limits";
 import { plus, type Converted } from "../money/exchange";
 import type { FundDay } from "./fund-days";
@@ -63,6 +63,7 @@ function stepHolding(steps: readonly FundStep[], day: Day) {
 
 export function drawLines(schedule: FundSchedule): FundLines {
   const { today, days, inFundToday, monthlySaving, savingDay } = schedule;
+  const first = dayNumber(today);
   const byDaysAway: FundStep[] = [];
   let last = openStep(today, inFundToday, inFundToday);
 
@@ -83,6 +84,6 @@ export function drawLines(schedule: FundSchedule): FundLines {
 
   const between = (day: Day) => ({ ...stepHolding(steps, day), date: day });
   const on = (day: Day) =>
-    byDaysAway[daysBetween(today, day)] ?? (day > last.date ? beyondLastStep(day) : between(day));
+    byDaysAway[dayNumber(day) - first] ?? (day > last.date ? beyondLastStep(day) : between(day));
   return { steps, after: ({ daysAway }) => byDaysAway[daysAway]!, on };
 }

@@ -1,8 +1,9 @@
 import { laterOf, type Day } from "../dates/day";
 import type { Minor } from "../money/currency";
-import { less, type Converted } from "../money/exchange";
+import { less, type Converted, type Exchange } from "../money/exchange";
 import type { Cost, Fund, FundEntry, Stay, Trip } from "../plan";
 import { outstandingOf, ownShareOf } from "../trips/cost-figures";
+import type { StayFigures } from "../trips/stay-figures";
 import type { TripFigures } from "../trips/trip-figures";
 import { hasHappened } from "./fund-today";
 import { savingDaysIn } from "./saving-days";
@@ -46,29 +47,35 @@ export interface BudgetMovement extends Dated {
 export type TripMovement = ShareMovement | BudgetMovement;
 export type Movement = SavingMovement | OneOffMovement | TripMovement;
 
-/** A trip's unpaid shares: all of them, or those that come out on one day. */
-export function shareMovements({ trip, owed }: TripFigures, today: Day, on?: Day) {
-  const movements: TripMovement[] = [];
-  trip.costs.forEach((cost, at) => {
-    const worth = owed[at];
-    if (worth === undefined) return;
-    if (on && (on === today ? cost.due > today : cost.due !== on)) return;
-
-    const amount = less(0, worth);
-    const outstanding = outstandingOf(ownShareOf(trip, cost)!);
-    const overdue = cost.due < today;
-    const date = overdue ? today : cost.due;
-    movements.push({ kind: "share", id: cost.id, date, amount, trip, cost, outstanding, overdue });
-  });
-  return movements;
+/** What turns a trip's costs and budgets into movements. */
+export interface Viewpoint extends Pick<Exchange, "toHome">, Pick<Fund, "openingDate"> {
+  today: Day;
 }
 
-export function budgetMovements({ trip, stays }: TripFigures, { openingDate }: Fund, today: Day) {
+/** A balance from the stay's last day on already shows what was really spent there. */
+export const budgetCounts = ({ stay, ownRest }: StayFigures, openingDate: Day) =>
+  ownRest !== 0 && openingDate < stay.end;
+
+/** What a trip still takes from the fund, in all or on one day: unpaid shares, then budgets. */
+export function tripMovements(
+  { trip, stays }: TripFigures,
+  { today, openingDate, toHome }: Viewpoint,
+  on?: Day,
+) {
   const movements: TripMovement[] = [];
-  for (const { stay, rest, ownRest } of stays) {
-    // A balance from the stay's last day on already shows what was really spent there.
-    if (ownRest === 0 || openingDate >= stay.end) continue;
+  for (const cost of trip.costs) {
+    if (on && (on === today ? cost.due > today : cost.due !== on)) continue;
+    const share = ownShareOf(trip, cost);
+    const outstanding = share ? outstandingOf(share) : 0;
+    if (outstanding === 0) continue;
+    const overdue = cost.due < today;
+    const date = overdue ? today : cost.due;
+    const amount = toHome(-outstanding, cost.currency);
+    movements.push({ kind: "share", id: cost.id, date, amount, trip, cost, outstanding, overdue });
+  }
+  for (const { stay, rest, ownRest } of stays.filter((it) => budgetCounts(it, openingDate))) {
     const date = laterOf(stay.start, today);
+    if (on && on !== date) continue;
     const amount = less(0, ownRest);
     movements.push({ kind: "budget", id: stay.id, date, amount, trip, stay, rest });
   }

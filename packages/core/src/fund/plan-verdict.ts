@@ -1,8 +1,8 @@
 import { compareDays, type Day } from "../dates/day";
 import type { Minor } from "../money/currency";
 import type { FundLines } from "./lines";
-import { largestOutgoing, type Movement } from "./movements";
-import { drawsOn, type FundSchedule } from "./schedule";
+import { largestOutgoing, tripMovements, type Movement } from "./movements";
+import type { FundSchedule } from "./schedule";
 import type { Gap, Shortfall, TripFunding } from "./trip-verdict";
 
 /** The full-budget line's lowest point, when it is below zero and no upcoming trip is the cause. */
@@ -27,14 +27,14 @@ export interface PlanJudgement {
   gaps: Gap[];
 }
 
-function deepestDip({ today, trips, others }: FundSchedule, { steps }: FundLines): Dip | null {
+function deepestDip(schedule: FundSchedule, { steps }: FundLines): Dip | null {
   const lowest = steps.reduce((low, step) => Math.min(low, step.withBudgets ?? 0), 0);
   if (lowest === 0) return null;
 
   const { date } = steps.find((step) => step.withBudgets === lowest)!;
   const cause = largestOutgoing([
-    ...trips.flatMap((trip) => drawsOn(date, trip, today)),
-    ...others.filter((other) => other.date === date),
+    ...schedule.trips.flatMap(({ figures }) => tripMovements(figures, schedule, date)),
+    ...schedule.others.filter((other) => other.date === date),
   ]);
   return { kind: "dip", amount: -lowest, date, cause };
 }

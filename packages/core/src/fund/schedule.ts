@@ -1,17 +1,16 @@
-import { shiftMonths, type Day } from "../dates/day";
+import { compareDays, shiftMonths, type Day } from "../dates/day";
 import type { CurrencyCode, Minor } from "../money/currency";
-import { less } from "../money/exchange";
-import type { Fund, Plan } from "../plan";
-import type { TripFigures } from "../trips/trip-figures";
-import { fundCalendar, type FundCalendar, type FundDay } from "./fund-days";
-import { budgetMovements, oneOffMovements, savingMovements, shareMovements } from "./movements";
-import type { Movement, TripMovement } from "./movements";
+import { less, type Exchange } from "../money/exchange";
+import type { Plan, Trip } from "../plan";
+import { tripFigures, type TripFigures } from "../trips/trip-figures";
+import { fundCalendar, type FundDay } from "./fund-days";
+import { budgetCounts, oneOffMovements, savingMovements } from "./movements";
+import type { Movement, Viewpoint } from "./movements";
 
 export const CHART_MONTHS = 24;
 
 /** The plan boiled down to days, from which a forecast is made without adding up a cost again. */
-export interface FundSchedule {
-  today: Day;
+export interface FundSchedule extends Viewpoint {
   chartEnd: Day;
   currency: CurrencyCode;
   inFundToday: Minor;
@@ -27,40 +26,38 @@ export interface FundSchedule {
 
 export interface TripDraws {
   figures: TripFigures;
-  budgets: TripMovement[];
   /** The days on which it takes money, in any order. */
   days: FundDay[];
 }
 
-/** Shares are only summed here. There are thousands, so their movements are made on demand. */
-function addTrip(calendar: FundCalendar, figures: TripFigures, fund: Fund, today: Day): TripDraws {
-  const { trip, owed } = figures;
-  const budgets = budgetMovements(figures, fund, today);
-  const days: FundDay[] = [];
-  trip.costs.forEach(({ due }, at) => {
-    const amount = owed[at];
-    if (amount === undefined) return;
-    const day = calendar.add("share", due, less(0, amount));
-    if (amount !== 0) days.push(day);
-  });
-  for (const { kind, date, amount } of budgets) days.push(calendar.add(kind, date, amount));
-  return { figures, budgets, days };
-}
-
-export const drawsOn = (day: Day, { figures, budgets }: TripDraws, today: Day) =>
-  shareMovements(figures, today, day).concat(budgets.filter(({ date }) => date === day));
-
 export function scheduleFund(
-  { fund, profile }: Plan,
-  figures: readonly TripFigures[],
+  plan: Plan,
   inFundToday: Minor,
   today: Day,
+  exchange: Exchange,
 ): FundSchedule {
+  const { fund, profile } = plan;
   const chartEnd = shiftMonths(today, CHART_MONTHS);
   const calendar = fundCalendar(today);
   calendar.open(chartEnd);
 
-  const trips = figures.map((trip) => addTrip(calendar, trip, fund, today));
+  /** Shares and budgets are only summed here. There are thousands, so they are listed on demand. */
+  function addTrip(trip: Trip): TripDraws {
+    const days: FundDay[] = [];
+    const figures = tripFigures(trip, today, exchange, (due, amount) => {
+      const day = calendar.add("share", due, less(0, amount));
+      if (amount !== 0) days.push(day);
+    });
+    for (const own of figures.stays) {
+      if (!budgetCounts(own, fund.openingDate)) continue;
+      days.push(calendar.add("budget", own.stay.start, less(0, own.ownRest)));
+    }
+    return { figures, days };
+  }
+
+  const trips = plan.trips
+    .map(addTrip)
+    .sort(({ figures: a }, { figures: b }) => a.daysAway - b.daysAway || compareDays(a.end, b.end));
   const oneOffs = oneOffMovements(fund, today);
   for (const { kind, date, amount } of oneOffs) calendar.add(kind, date, amount);
   const savings = savingMovements(fund, today, calendar.lastDate());
@@ -69,6 +66,8 @@ export function scheduleFund(
   return {
     today,
     chartEnd,
+    openingDate: fund.openingDate,
+    toHome: exchange.toHome,
     currency: profile.currency,
     inFundToday,
     monthlySaving: fund.monthlySaving,

@@ -3,8 +3,8 @@ import type { Minor } from "../money/currency";
 import type { Converted } from "../money/exchange";
 import type { Trip } from "../plan";
 import type { FundLines, FundStep } from "./lines";
-import { largestOutgoing, type TripMovement } from "./movements";
-import { drawsOn, type TripDraws } from "./schedule";
+import { largestOutgoing, tripMovements, type TripMovement, type Viewpoint } from "./movements";
+import type { TripDraws } from "./schedule";
 
 /** The projection is below zero on the day that the trip is judged. */
 export interface Shortfall {
@@ -39,8 +39,8 @@ export interface TripFunding {
 }
 
 /** Where the costs alone fit, it is a budget that opens the gap, however small it is. */
-function causeOfGap({ date, balance }: FundStep, draws: TripDraws, today: Day) {
-  const thatDay = drawsOn(date, draws, today);
+function causeOfGap({ date, balance }: FundStep, draws: TripDraws, viewpoint: Viewpoint) {
+  const thatDay = tripMovements(draws.figures, viewpoint, date);
   const budgets = thatDay.filter((draw) => draw.kind === "budget");
   const costsFit = balance !== null && balance >= 0;
   return largestOutgoing(costsFit && budgets.length > 0 ? budgets : thatDay)!;
@@ -50,7 +50,7 @@ function tripVerdict(
   draws: TripDraws,
   judged: FundStep,
   lines: FundLines,
-  today: Day,
+  viewpoint: Viewpoint,
 ): TripVerdict {
   const { trip } = draws.figures;
   if (judged.balance === null) return { kind: "waiting" };
@@ -70,13 +70,13 @@ function tripVerdict(
     }
   }
   if (lowest === 0) return { kind: "covered" };
-  const cause = causeOfGap(worst, draws, today);
+  const cause = causeOfGap(worst, draws, viewpoint);
   return { kind: "gap", trip, amount: -lowest, date: worst.date, cause };
 }
 
-export function judgeTrip(draws: TripDraws, lines: FundLines, today: Day): TripFunding {
+export function judgeTrip(draws: TripDraws, lines: FundLines, viewpoint: Viewpoint): TripFunding {
   const { trip, start } = draws.figures;
-  const judged = lines.on(laterOf(start, today));
-  const verdict = tripVerdict(draws, judged, lines, today);
+  const judged = lines.on(laterOf(start, viewpoint.today));
+  const verdict = tripVerdict(draws, judged, lines, viewpoint);
   return { trip, judgedOn: judged.date, balance: judged.balance, verdict };
 }

@@ -4,6 +4,7 @@ import { exactDays, leaveYearStart, openingMonth } from "./accrual";
 
 export interface DatedTrip extends DaySpan {
   trip: Trip;
+  leaveDays: number;
 }
 
 interface Use {
@@ -28,9 +29,6 @@ export interface OtherLeave extends Use {
 
 export type LeaveUse = TripLeave | OtherLeave;
 
-export const leaveDaysOf = ({ trip, start, end }: DatedTrip) =>
-  trip.leaveDays ?? weekdaysIn(start, end);
-
 const part = (trip: Trip, date: Day, end: Day, taken: number): TripLeave => ({
   kind: "trip",
   id: trip.id,
@@ -40,8 +38,11 @@ const part = (trip: Trip, date: Day, end: Day, taken: number): TripLeave => ({
   end,
 });
 
-/** Shares `days` between leave years by weekdays, rounding the earlier part to a half day. */
-function tripParts({ trip, start, end }: DatedTrip, days: number, startMonth: number): TripLeave[] {
+/** Shares the days between leave years by weekdays, rounding the earlier part to a half day. */
+function tripParts(
+  { trip, start, end, leaveDays: days }: DatedTrip,
+  startMonth: number,
+): TripLeave[] {
   const crosses = openingMonth(start, startMonth) !== openingMonth(end, startMonth);
   const newYear = crosses && leaveYearStart(start, startMonth, 1);
   if (!newYear || weekdaysIn(newYear, end) === 0) return [part(trip, start, end, days)];
@@ -49,7 +50,7 @@ function tripParts({ trip, start, end }: DatedTrip, days: number, startMonth: nu
   const yearEnd = shiftDays(newYear, -1);
   const halves = exactDays((2 * days * weekdaysIn(start, yearEnd)) / weekdaysIn(start, end));
   const earlier = Math.min(days, Math.round(halves) / 2);
-  const later = tripParts({ trip, start: newYear, end }, days - earlier, startMonth);
+  const later = tripParts({ trip, start: newYear, end, leaveDays: days - earlier }, startMonth);
   return [part(trip, start, yearEnd, earlier), ...later];
 }
 
@@ -61,6 +62,6 @@ export function leaveUses(leave: Leave, trips: readonly DatedTrip[]): LeaveUse[]
       return { kind: "other", id, date, days, entry };
     })
     .sort((a, b) => Math.sign(b.days) - Math.sign(a.days));
-  const parts = trips.map((trip) => tripParts(trip, leaveDaysOf(trip), leave.yearStartMonth));
+  const parts = trips.map((trip) => tripParts(trip, leave.yearStartMonth));
   return other.concat(...parts).sort((a, b) => compareDays(a.date, b.date));
 }

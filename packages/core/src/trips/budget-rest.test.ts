@@ -27,7 +27,7 @@ test("doubles give just the rest that exact arithmetic does, or give way to it",
     );
     const trip = aTrip([stay], costs, { people });
 
-    const quick = quickRest(trip, stay, tallyCosts(trip, exchange).linked[0], exchange);
+    const quick = quickRest(trip, stay, tallyCosts(trip, exchange, () => {}).linked[0], exchange);
     if (quick) expect(quick).toEqual(exactRest(trip, stay, exchange));
     outcomes.add(quick ? quick.usedUp : "unsure");
   }

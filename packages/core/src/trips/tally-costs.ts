@@ -1,3 +1,4 @@
+import type { Day } from "../dates/day";
 import { plus, type Converted, type Exchange } from "../money/exchange";
 import { atRate } from "../money/rate";
 import type { Trip } from "../plan";
@@ -12,16 +13,19 @@ export interface CostTally {
   count: number;
 }
 
+/** Hears of each share that the user has still to pay. */
+export type OnOwed = (due: Day, amount: Converted) => void;
+
 const emptyTally = (): CostTally => ({ sum: 0, roughly: 0, count: 0 });
 
 /** The one pass over a trip's costs. A plan has thousands, so it makes no object for each. */
-export function tallyCosts(trip: Trip, { homeRate }: Exchange) {
+export function tallyCosts(trip: Trip, { homeRate }: Exchange, onOwed: OnOwed) {
   const stayIds = trip.stays.map((stay) => stay.id);
   const linked = trip.stays.map(emptyTally);
   const unlinked = emptyTally();
   let share: Converted = 0;
 
-  const owed = trip.costs.map((cost) => {
+  for (const cost of trip.costs) {
     const rate = homeRate(cost.currency);
     const tally = (cost.stayId !== null && linked[stayIds.indexOf(cost.stayId)]) || unlinked;
     tally.sum = plus(tally.sum, atRate(cost.amount, rate));
@@ -29,12 +33,12 @@ export function tallyCosts(trip: Trip, { homeRate }: Exchange) {
     if (rate) tally.roughly += cost.amount * rate.roughly;
 
     const own = ownShareOf(trip, cost);
-    if (!own) return undefined;
+    if (!own) continue;
     const amount = atRate(own.amount, rate);
     share = plus(share, amount);
     const outstanding = outstandingOf(own);
-    if (outstanding === 0) return undefined;
-    return outstanding === own.amount ? amount : atRate(outstanding, rate);
-  });
-  return { linked, unlinked, share, owed };
+    if (outstanding === 0) continue;
+    onOwed(cost.due, outstanding === own.amount ? amount : atRate(outstanding, rate));
+  }
+  return { linked, unlinked, share };
 }
