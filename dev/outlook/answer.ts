@@ -18,14 +18,3 @@ export function answer({ plan, today, ask }: Question) {
   );
   return { outlook, days, nextYear: outlook.leave.yearAhead(1) };
 }
-
-/** CPU time, so that a busy machine gets as warm as an idle one. */
-const WARM_UP_MICROSECONDS = 1_000_000;
-
-/** Lets Node compile the engine, which keeps nothing else from one run to the next. */
-export function warmUp(questions: readonly Question[]) {
-  const start = process.cpuUsage();
-  while (questions.length > 0 && process.cpuUsage(start).user < WARM_UP_MICROSECONDS) {
-    questions.forEach(answer);
-  }
-}

@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
 import { resolve } from "node:path";
-import { answer, warmUp } from "./answer";
+import { answer } from "./answer";
 import { parsePlanFile } from "./plan-file";
-import { median, millisText, timed } from "./timing";
+import { engineMs } from "./time-engine";
+import { millisText } from "./timing";
 import { toPlan } from "./to-plan";
 import { toResult } from "./to-result";
 
@@ -24,14 +25,6 @@ const planFile = process.argv[2] ?? giveUp("Usage: npm run -s outlook -- FILE");
 const plans = readPlans(planFile);
 const toQuestions = () => plans.map((it) => ({ plan: toPlan(it), today: it.today, ask: it.ask }));
 
-// The warm-up has copies of its own, so that what is timed has not been read before.
 const questions = toQuestions();
-warmUp(toQuestions());
-const runs = questions.map((question) => {
-  const { value, ms } = timed(() => answer(question));
-  return { result: toResult(value), ms };
-});
-
-const results = runs.map((run) => run.result);
-console.log(JSON.stringify(results, null, 2));
-console.error(millisText(median(runs.map((run) => run.ms))));
+console.log(JSON.stringify(questions.map(answer).map(toResult), null, 2));
+console.error(millisText(engineMs(questions, toQuestions())));
