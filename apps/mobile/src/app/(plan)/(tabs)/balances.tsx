@@ -1,1 +1,4 @@
-export { BalancesPage as default } from "@/features/balances/balances-page";
+import { BalancesPage } from "@/features/balances/balances-page";
+import { tabScreen } from "@/features/shell/tab-screen";
+
+export default tabScreen(BalancesPage);

@@ -1,1 +1,4 @@
-export { CalendarPage as default } from "@/features/calendar/calendar-page";
+import { CalendarPage } from "@/features/calendar/calendar-page";
+import { tabScreen } from "@/features/shell/tab-screen";
+
+export default tabScreen(CalendarPage);

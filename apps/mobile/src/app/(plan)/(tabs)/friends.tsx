@@ -1,1 +1,4 @@
-export { FriendsPage as default } from "@/features/friends/friends-page";
+import { FriendsPage } from "@/features/friends/friends-page";
+import { tabScreen } from "@/features/shell/tab-screen";
+
+export default tabScreen(FriendsPage);

@@ -1,1 +1,4 @@
-export { HistoryPage as default } from "@/features/history/history-page";
+import { HistoryPage } from "@/features/history/history-page";
+import { tabScreen } from "@/features/shell/tab-screen";
+
+export default tabScreen(HistoryPage);

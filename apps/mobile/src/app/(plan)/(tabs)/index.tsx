@@ -1,1 +1,4 @@
-export { TripsPage as default } from "@/features/trips/list/trips-page";
+import { tabScreen } from "@/features/shell/tab-screen";
+import { TripsPage } from "@/features/trips/list/trips-page";
+
+export default tabScreen(TripsPage);
