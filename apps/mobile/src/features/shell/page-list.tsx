@@ -34,7 +34,7 @@ function useScrolling({ contentContainerStyle }: ScrollViewProps): ScrollViewPro
 
 /** For anything that grows with the plan: it draws only the rows near the screen. */
 export function PageList<Item>(props: FlatListProps<Item>) {
-  return <FlatList windowSize={7} {...props} {...useScrolling(props)} />;
+  return <FlatList windowSize={5} {...props} {...useScrolling(props)} />;
 }
 
 export function PageScroll(props: ScrollViewProps) {

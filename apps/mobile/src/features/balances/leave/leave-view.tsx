@@ -28,7 +28,7 @@ export function LeaveView({ header }: { header: ReactElement }) {
   return (
     <PageList<LeaveLine>
       data={[...booked, ...taken]}
-      initialNumToRender={8}
+      initialNumToRender={6}
       keyExtractor={(line) => line.id}
       ListHeaderComponent={
         <>

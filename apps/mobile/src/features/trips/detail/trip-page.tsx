@@ -46,6 +46,7 @@ function TripContent({ figures }: { figures: TripOutlook }) {
         <TripBar figures={figures} solid={scrolled} />
         <PageList
           data={rows}
+          initialNumToRender={8}
           keyExtractor={(row) =>
             typeof row === "string" ? row : "stay" in row ? row.stay.id : row.id
           }
