@@ -6,6 +6,7 @@ import { Segmented } from "@/ui/segmented";
 
 import { FundView } from "./fund/fund-view";
 import { LeaveView } from "./leave/leave-view";
+import { useFocusHandover } from "./use-focus-handover";
 
 const VIEWS = (["fund", "leave"] as const).map((value) => ({
   value,
@@ -14,6 +15,8 @@ const VIEWS = (["fund", "leave"] as const).map((value) => ({
 
 export function BalancesPage() {
   const view = useLocalSearchParams().view === "leave" ? "leave" : "fund";
+  // Each view scrolls its own copy of the switch, so the copy that was pressed goes.
+  const { handOver, receiver } = useFocusHandover();
   const header = (
     <>
       <PageTitle title={t("shell.tabs.balances")} />
@@ -22,7 +25,12 @@ export function BalancesPage() {
         label={t("fund.views.label")}
         options={VIEWS}
         value={view}
-        onChange={(chosen) => router.setParams({ view: chosen })}
+        chosenRef={receiver}
+        onChange={(chosen) => {
+          if (chosen === view) return;
+          handOver();
+          router.setParams({ view: chosen });
+        }}
       />
     </>
   );

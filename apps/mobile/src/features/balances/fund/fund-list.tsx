@@ -19,7 +19,7 @@ import { TodaySummary, UpdateInvitation } from "./today-summary";
 import { Troubles } from "./troubles";
 import { VerdictNotice } from "./verdict-notice";
 
-export function FundList({ header, onTry }: { header: ReactElement; onTry: () => void }) {
+export function FundList({ header, tryButton }: { header: ReactElement; tryButton: ReactElement }) {
   const { fund, today } = useOutlook();
   const offline = useOffline();
   const addOneOff = {
@@ -30,6 +30,7 @@ export function FundList({ header, onTry }: { header: ReactElement; onTry: () =>
   return (
     <PageList
       data={fund.comingUp.flatMap((month) => [month, ...month.lines])}
+      initialNumToRender={4}
       keyExtractor={(item) => ("month" in item ? `month ${item.month}` : item.movement.id)}
       renderItem={({ item }) =>
         "month" in item ? (
@@ -45,7 +46,7 @@ export function FundList({ header, onTry }: { header: ReactElement; onTry: () =>
           <Column gap="md" style={{ marginTop: SPACE.md }}>
             <UpdateInvitation />
             <FundChart forecast={fund} summary={<TodaySummary />} />
-            <VerdictNotice onTry={onTry} />
+            <VerdictNotice tryButton={tryButton} />
             <RatesNote />
           </Column>
           <Troubles forecast={fund} />

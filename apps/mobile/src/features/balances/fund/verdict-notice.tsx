@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Luggage from "lucide-react-native/icons/luggage";
+import type { ReactElement } from "react";
 
 import { moneyText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
@@ -12,11 +13,10 @@ import { FixButtons } from "./fix-buttons";
 import { fixText, troubleText, troubleTone } from "./verdict-text";
 
 /** One answer for the whole plan, and the next step. */
-export function VerdictNotice({ onTry }: { onTry: () => void }) {
+export function VerdictNotice({ tryButton }: { tryButton: ReactElement }) {
   const outlook = useOutlook();
   const offline = useOffline();
   const { verdict, fix } = outlook.fund;
-  const tryButton = <Button grow kind="outline" label={t("fund.trial.title")} onPress={onTry} />;
 
   if (verdict.kind === "waiting") {
     return (

@@ -1,3 +1,6 @@
+import type { Ref } from "react";
+import type { View } from "react-native";
+
 import { DateField } from "@/features/forms/fields";
 import { SaveFailure } from "@/features/forms/save-failure";
 import { useBottomInset } from "@/features/shell/bottom-inset";
@@ -20,7 +23,7 @@ import { trialReading } from "./trial-reading";
 import { useTrial } from "./use-trial";
 
 /** Nothing above the sliders changes height, so they stay under the finger. */
-export function TrialView({ onClose }: { onClose: () => void }) {
+export function TrialView({ cancelRef, onClose }: { cancelRef: Ref<View>; onClose: () => void }) {
   const outlook = useOutlook();
   const offline = useOffline();
   const bottom = useBottomInset();
@@ -35,7 +38,7 @@ export function TrialView({ onClose }: { onClose: () => void }) {
       contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottom + SPACE.xl }}
     >
       <PageTitle title={t("fund.trial.title")}>
-        <Button kind="link" label={t("common.cancel")} onPress={onClose} />
+        <Button ref={cancelRef} kind="link" label={t("common.cancel")} onPress={onClose} />
       </PageTitle>
       <Column gap="md">
         <FundChart

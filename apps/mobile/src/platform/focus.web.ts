@@ -1,0 +1,1 @@
+export const moveFocusTo = (element: HTMLElement) => element.focus({ preventScroll: true });
