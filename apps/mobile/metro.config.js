@@ -13,10 +13,4 @@ config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, "../../.local/metro-cache") }),
 ];
 
-// The app imports react-hook-form and its resolvers require it, which would bundle both builds.
-config.resolver.resolveRequest = (context, name, platform) => {
-  const isESMImport = context.isESMImport || name === "react-hook-form";
-  return context.resolveRequest({ ...context, isESMImport }, name, platform);
-};
-
 module.exports = config;
