@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { resolve } from "node:path";
 import { answer } from "./answer";
 import { parsePlanFile } from "./plan-file";
-import { engineMs } from "./time-engine";
+import { measureEngineMs } from "./time-engine";
 import { millisText } from "./timing";
 import { toPlan } from "./to-plan";
 import { toResult } from "./to-result";
@@ -27,4 +27,4 @@ const toQuestions = () => plans.map((it) => ({ plan: toPlan(it), today: it.today
 
 const questions = toQuestions();
 console.log(JSON.stringify(questions.map(answer).map(toResult), null, 2));
-console.error(millisText(engineMs(questions, toQuestions())));
+console.error(millisText(measureEngineMs(questions, toQuestions())));

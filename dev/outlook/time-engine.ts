@@ -1,21 +1,25 @@
 import { answer, type Question } from "./answer";
 import { median, timed } from "./timing";
 
-/** Whichever comes first. It counts CPU time, so that a busy machine gets as warm as an idle one. */
-const WARM_UP = { runs: 3_000, microseconds: 2_000_000 };
+// The warm-up ends at the first limit reached. CPU time is independent of the machine's load.
+const MAX_WARM_UP_RUNS = 3_000;
+const MAX_WARM_UP_CPU_MICROSECONDS = 2_000_000;
 
-/** Lets Node compile the engine, which keeps nothing else from one run to the next. */
-function warmUp(questions: readonly Question[]) {
-  const start = process.cpuUsage();
-  for (let run = 0; run < WARM_UP.runs; run++) {
-    const question = questions[run % questions.length];
-    if (!question || process.cpuUsage(start).user > WARM_UP.microseconds) return;
+/** Triggers JIT compilation. The engine caches no results between runs. */
+function warmUpEngine(questions: readonly Question[]) {
+  const startUsage = process.cpuUsage();
+  for (let runIndex = 0; runIndex < MAX_WARM_UP_RUNS; runIndex++) {
+    const question = questions[runIndex % questions.length];
+    if (!question || process.cpuUsage(startUsage).user > MAX_WARM_UP_CPU_MICROSECONDS) return;
     answer(question);
   }
 }
 
-/** The warm engine's median time for a plan that it reads for the first time. */
-export function engineMs(forWarmUp: readonly Question[], unread: readonly Question[]) {
-  warmUp(forWarmUp);
-  return median(unread.map((question) => timed(() => answer(question)).ms));
+/** Warms up on `warmUpInputs`, then returns the median duration of one run on each `timedInputs`. */
+export function measureEngineMs(
+  warmUpInputs: readonly Question[],
+  timedInputs: readonly Question[],
+) {
+  warmUpEngine(warmUpInputs);
+  return median(timedInputs.map((question) => timed(() => answer(question)).ms));
 }

@@ -2,10 +2,7 @@ import { expect, test } from "../support/journey";
 import { save } from "../support/trip-screens";
 import { balancesOn, button, plannerWithHotel, readout } from "./fund-helpers";
 
-test("a hidden tab rests during a save, and has caught up when it is shown", async ({
-  page,
-  openAs,
-}) => {
+test("a hidden tab defers a store update until it is selected", async ({ page, openAs }) => {
   await openAs((await plannerWithHotel(2400_00)).planner, { ...balancesOn(), path: "/" });
   const badge = page.getByText("Short by £400", { exact: true });
   await expect(badge).toBeVisible();

@@ -39,7 +39,7 @@ export * from "./money/currency";
 export { convert, type Converted } from "./money/exchange";
 export type * from "./plan";
 export * from "./project-plan";
-export * from "./remembered";
+export * from "./memoize";
 export * from "./reminders/decide-reminders";
 export * from "./trips/cost-figures";
 export * from "./trips/cover-index";

@@ -1,25 +1,30 @@
-import { type CurrencyCode, decimalsOf, type Minor, minorPerUnit, toDecimal } from "@leeway/core";
+import {
+  type CurrencyCode,
+  decimalsOf,
+  memoizeByKey,
+  type Minor,
+  minorPerUnit,
+  toDecimal,
+} from "@leeway/core";
 
 import { LOCALE } from "./locale";
 import { t } from "./translate";
 
-// Making a formatter costs far more than using one.
-const moneyFormats = new Map<string, Intl.NumberFormat>();
 const plainFormat = new Intl.NumberFormat(LOCALE.tag, { maximumFractionDigits: 3 });
 
-function moneyFormat(currency: CurrencyCode, decimals: number) {
-  const key = `${currency}${decimals}`;
-  const format =
-    moneyFormats.get(key) ??
-    new Intl.NumberFormat(LOCALE.tag, {
-      style: "currency",
-      currency,
-      minimumFractionDigits: decimals,
-      maximumFractionDigits: decimals,
-    });
-  moneyFormats.set(key, format);
-  return format;
-}
+const createMoneyFormat = (currency: CurrencyCode, fractionDigits: number) =>
+  new Intl.NumberFormat(LOCALE.tag, {
+    style: "currency",
+    currency,
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
+
+// Constructing an `Intl.NumberFormat` is far slower than calling `format`.
+const getMoneyFormats = memoizeByKey((currency: CurrencyCode) => ({
+  whole: createMoneyFormat(currency, 0),
+  fractional: createMoneyFormat(currency, decimalsOf(currency)),
+}));
 
 // Adding zero turns -0 into 0.
 const write = (format: Intl.NumberFormat, value: number) =>
@@ -30,10 +35,8 @@ const plusFor = (value: number) => (value > 0 ? "+" : "");
 /** "£1,850" or "−£66.68". */
 export function moneyText(amount: Minor, currency: CurrencyCode) {
   const unit = minorPerUnit(currency);
-  return write(
-    moneyFormat(currency, amount % unit === 0 ? 0 : decimalsOf(currency)),
-    amount / unit,
-  );
+  const formats = getMoneyFormats(currency);
+  return write(amount % unit === 0 ? formats.whole : formats.fractional, amount / unit);
 }
 
 export const signedMoneyText = (amount: Minor, currency: CurrencyCode) =>

@@ -1,7 +1,7 @@
 import { dayInMonth, type Day } from "../dates/day";
 import { groupedBy } from "../group-by";
 import type { Leave } from "../plan";
-import { remembered } from "../remembered";
+import { memoizeByKey } from "../memoize";
 import { accrualAfter, earnedBy, exactDays, leaveYearSpan, openingMonth } from "./accrual";
 import type { Accrual } from "./accrual";
 import { leaveUses, type DatedTrip } from "./leave-uses";
@@ -29,7 +29,7 @@ export function projectLeave(leave: Leave, trips: readonly DatedTrip[], today: D
     return opening === firstYear ? leave.carriedOver : 0;
   }
 
-  const yearFrom = remembered((opening: number) => {
+  const yearFrom = memoizeByKey((opening: number) => {
     const span = leaveYearSpan(dayInMonth(opening, 1), leave.yearStartMonth);
     return tallyLeaveYear(span, usesByYear.get(opening) ?? [], carriedInto(opening), leave, today);
   });

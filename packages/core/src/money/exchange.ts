@@ -1,5 +1,5 @@
 import type { RateSnapshot } from "../plan";
-import { remembered } from "../remembered";
+import { memoizeByKey } from "../memoize";
 import type { CurrencyCode, Minor } from "./currency";
 import { times, type Fraction } from "./fraction";
 import { atRate, rateBetween, SAME_CURRENCY, type Rate } from "./rate";
@@ -20,8 +20,8 @@ export interface Exchange {
 
 /** For many conversions: each rate is worked out once. */
 export function exchangeInto(home: CurrencyCode, rates: RateSnapshot | null): Exchange {
-  const ratesTo = remembered((to: CurrencyCode) =>
-    remembered((from: CurrencyCode) => rateBetween(from, to, rates)),
+  const ratesTo = memoizeByKey((to: CurrencyCode) =>
+    memoizeByKey((from: CurrencyCode) => rateBetween(from, to, rates)),
   );
   const foreignRate = ratesTo(home);
   const homeRate = (from: CurrencyCode) => (from === home ? SAME_CURRENCY : foreignRate(from));

@@ -6,7 +6,7 @@ import { Segmented } from "@/ui/segmented";
 
 import { FundView } from "./fund/fund-view";
 import { LeaveView } from "./leave/leave-view";
-import { useFocusHandover } from "./use-focus-handover";
+import { useFocusTransfer } from "./use-focus-transfer";
 
 const VIEWS = (["fund", "leave"] as const).map((value) => ({
   value,
@@ -15,8 +15,8 @@ const VIEWS = (["fund", "leave"] as const).map((value) => ({
 
 export function BalancesPage() {
   const view = useLocalSearchParams().view === "leave" ? "leave" : "fund";
-  // Each view scrolls its own copy of the switch, so the copy that was pressed goes.
-  const { handOver, receiver } = useFocusHandover();
+  // Each view renders its own copy of the switch, so a press unmounts the focused copy.
+  const { requestFocus, focusTargetRef } = useFocusTransfer();
   const header = (
     <>
       <PageTitle title={t("shell.tabs.balances")} />
@@ -25,10 +25,10 @@ export function BalancesPage() {
         label={t("fund.views.label")}
         options={VIEWS}
         value={view}
-        chosenRef={receiver}
+        chosenRef={focusTargetRef}
         onChange={(chosen) => {
           if (chosen === view) return;
-          handOver();
+          requestFocus();
           router.setParams({ view: chosen });
         }}
       />

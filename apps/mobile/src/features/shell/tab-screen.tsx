@@ -2,35 +2,36 @@ import { useIsFocused, useNavigation, useRoute } from "expo-router";
 import { type ComponentType, type ReactNode, useLayoutEffect, useState } from "react";
 import { Provider } from "react-redux";
 
-import { pausable } from "@/store/pausable";
+import { createPausableStore } from "@/store/pausable-store";
 import { store } from "@/store/store";
 
-/** Makes a page a tab that costs nothing while another tab is chosen. */
-export function tabScreen(Page: ComponentType) {
+/** Mounts `Page` on its first focus, and skips its store updates while another tab is selected. */
+export function createTabScreen(Page: ComponentType) {
   return function TabScreen() {
     return (
-      <RestingTab>
+      <LazyTab>
         <Page />
-      </RestingTab>
+      </LazyTab>
     );
   };
 }
 
-function RestingTab({ children }: { children: ReactNode }) {
-  const focused = useIsFocused();
+function LazyTab({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
   const navigation = useNavigation();
-  const { key, name } = useRoute();
+  const route = useRoute();
 
-  // A phone's tab bar mounts every tab at start. Trips is needed even unfocused, behind a link.
-  const [needed, setNeeded] = useState(name === "index");
-  if (focused && !needed) setNeeded(true);
+  // Native tabs all mount at launch. The index tab is visible behind a deep link, without focus.
+  const [isMounted, setIsMounted] = useState(route.name === "index");
+  if (isFocused && !isMounted) setIsMounted(true);
 
-  const [tabStore] = useState(() => pausable(store));
+  const [tabStore] = useState(() => createPausableStore(store));
   useLayoutEffect(() => {
-    // Under a sheet or a trip the chosen tab has no focus, but can be seen.
-    const tabs = navigation.getState();
-    tabStore.setPaused(!focused && tabs?.routes[tabs.index]?.key !== key);
-  }, [focused, key, navigation, tabStore]);
+    // The selected tab loses focus under a sheet but stays visible, so it must keep updating.
+    const tabState = navigation.getState();
+    const isSelected = tabState?.routes[tabState.index]?.key === route.key;
+    tabStore.setPaused(!isFocused && !isSelected);
+  }, [isFocused, navigation, route.key, tabStore]);
 
-  return needed && <Provider store={tabStore}>{children}</Provider>;
+  return isMounted && <Provider store={tabStore}>{children}</Provider>;
 }

@@ -1,4 +1,4 @@
 import { BalancesPage } from "@/features/balances/balances-page";
-import { tabScreen } from "@/features/shell/tab-screen";
+import { createTabScreen } from "@/features/shell/tab-screen";
 
-export default tabScreen(BalancesPage);
+export default createTabScreen(BalancesPage);

@@ -1,4 +1,4 @@
 import { CalendarPage } from "@/features/calendar/calendar-page";
-import { tabScreen } from "@/features/shell/tab-screen";
+import { createTabScreen } from "@/features/shell/tab-screen";
 
-export default tabScreen(CalendarPage);
+export default createTabScreen(CalendarPage);

@@ -1,4 +1,4 @@
 import { FriendsPage } from "@/features/friends/friends-page";
-import { tabScreen } from "@/features/shell/tab-screen";
+import { createTabScreen } from "@/features/shell/tab-screen";
 
-export default tabScreen(FriendsPage);
+export default createTabScreen(FriendsPage);

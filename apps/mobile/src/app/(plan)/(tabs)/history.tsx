@@ -1,4 +1,4 @@
 import { HistoryPage } from "@/features/history/history-page";
-import { tabScreen } from "@/features/shell/tab-screen";
+import { createTabScreen } from "@/features/shell/tab-screen";
 
-export default tabScreen(HistoryPage);
+export default createTabScreen(HistoryPage);

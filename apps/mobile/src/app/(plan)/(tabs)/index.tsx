@@ -1,4 +1,4 @@
-import { tabScreen } from "@/features/shell/tab-screen";
+import { createTabScreen } from "@/features/shell/tab-screen";
 import { TripsPage } from "@/features/trips/list/trips-page";
 
-export default tabScreen(TripsPage);
+export default createTabScreen(TripsPage);

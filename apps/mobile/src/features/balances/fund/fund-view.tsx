@@ -6,22 +6,22 @@ import { useOutlook } from "@/store/hooks";
 import { Button } from "@/ui/button";
 
 import { TrialView } from "../trial/trial-view";
-import { useFocusHandover } from "../use-focus-handover";
+import { useFocusTransfer } from "../use-focus-transfer";
 import { FundList } from "./fund-list";
 
 export function FundView({ header }: { header: ReactElement }) {
   const { currency } = useOutlook();
   const [trying, setTrying] = useState(false);
-  const { handOver, receiver } = useFocusHandover();
+  const { requestFocus, focusTargetRef } = useFocusTransfer();
   function showTrial(shown: boolean) {
-    handOver();
+    requestFocus();
     setTrying(shown);
   }
   return (
     <ScrubRoot>
       {trying ? (
         // Amounts typed in one currency mean nothing in the next.
-        <TrialView key={currency} cancelRef={receiver} onClose={() => showTrial(false)} />
+        <TrialView key={currency} cancelRef={focusTargetRef} onClose={() => showTrial(false)} />
       ) : (
         <FundList
           header={header}
@@ -29,7 +29,7 @@ export function FundView({ header }: { header: ReactElement }) {
             <Button
               grow
               kind="outline"
-              ref={receiver}
+              ref={focusTargetRef}
               label={t("fund.trial.title")}
               onPress={() => showTrial(true)}
             />
