@@ -7,7 +7,7 @@ import { addTrip, call, newPlanner, tripOf } from "../support/plans";
 import { now } from "../support/sharing";
 import { dialog, press } from "../support/trip-screens";
 
-export const SMALL_JPEG = readFileSync("apps/mobile/assets/covers/alpine-lake.jpg");
+const SMALL_JPEG = readFileSync("apps/mobile/assets/covers/alpine-lake.jpg");
 
 export const photoSheet = (page: Page) => dialog(page, "Trip photo");
 
