@@ -1,12 +1,9 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
-import { gzipSync } from "node:zlib";
 import { command, UsageError } from "./lib/command";
 import { findLeaks } from "./lib/leaks";
 import { licencesFile, licencesOf } from "./lib/licences";
-import { releaseBundles } from "./lib/release-bundles";
-
-const kilobytes = (data: string | Buffer) => `${Math.round(Buffer.byteLength(data) / 1000)} kB`;
+import { printBundleSizes, releaseBundles } from "./lib/release-bundles";
 
 await command(async () => {
   const password = /password is `(.+?)`/.exec(await readFile("dev/README.md", "utf8"))?.[1];
@@ -19,9 +16,7 @@ await command(async () => {
   // If source maps stopped naming files this way, the search below would pass by finding nothing.
   assert.deepEqual(withApp.map(({ platform }) => platform).sort(), ["android", "ios", "web"]);
 
-  for (const { platform, code } of bundles) {
-    console.log(`${platform.padEnd(8)} ${kilobytes(code)}, ${kilobytes(gzipSync(code))} gzipped`);
-  }
+  printBundleSizes(bundles);
 
   const problems = bundles.flatMap((bundle) =>
     findLeaks(bundle, password).map((leak) => `The ${bundle.platform} bundle holds ${leak}.`),

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { gzipSync } from "node:zlib";
 import { inApp } from "./expo";
 
 export interface Bundle {
@@ -42,4 +43,16 @@ export async function releaseBundles() {
   return readdirSync(folder, { recursive: true, encoding: "utf8" })
     .filter((file) => file.endsWith(".js"))
     .map((file) => readBundle(path.join(folder, file)));
+}
+
+const countKilobytes = (data: string | Buffer) => Math.round(Buffer.byteLength(data) / 1000);
+
+/** Prints one row for each bundle. The web export has an entry bundle and lazily loaded chunks. */
+export function printBundleSizes(bundles: Bundle[]) {
+  const rows = bundles.map(({ platform, code }) => ({
+    Platform: platform,
+    "JavaScript, kB": countKilobytes(code),
+    "Gzipped, kB": countKilobytes(gzipSync(code)),
+  }));
+  console.table(rows);
 }

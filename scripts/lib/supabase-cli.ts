@@ -44,6 +44,9 @@ export async function supabaseCli(workdir: string, port: number) {
     async startEmpty() {
       await output("stop", "--no-backup");
       await (inDocker ? output("start") : output("db", "reset"));
+      // The Docker-free stack initialises on its first REST request, which fails if it is concurrent.
+      const { url, serviceKey } = await this.status();
+      await fetch(`${url}/rest/v1/rate_snapshots`, { headers: { apikey: serviceKey } });
     },
     stopOnExit() {
       process.on("exit", () => execaSync({ reject: false })`supabase stop ${project}`);
