@@ -11,16 +11,35 @@ interface Corner {
 
 type Axes = Pick<Scales, "x" | "y">;
 
-/** Keeps edges sharp, and paths short enough to redraw under a slider. */
-const toHalfPoint = (place: number) => Math.round(place * 2) / 2;
+/** Rounded coordinates keep edges sharp, and path strings short enough to rebuild on every frame. */
+const roundToHalfPoint = (coordinate: number) => Math.round(coordinate * 2) / 2;
+
+/** Whether `middle` lies on the straight, single-colour segment from `start` to `end`. */
+function isOnSegment(start: Corner, middle: Corner, end: Corner) {
+  const isSameColour = start.below === middle.below && middle.below === end.below;
+  const isHorizontal = start.y === middle.y && middle.y === end.y;
+  const isVertical = start.x === end.x && (middle.y - start.y) * (end.y - middle.y) >= 0;
+  return isSameColour && (isHorizontal || isVertical);
+}
+
+function removeCollinearCorners(corners: readonly Corner[]) {
+  const result: Corner[] = [];
+  for (const corner of corners) {
+    const start = result.at(-2);
+    const middle = result.at(-1);
+    if (start && middle && isOnSegment(start, middle, corner)) result.pop();
+    result.push(corner);
+  }
+  return result;
+}
 
 /** A stepped line up to the first missing rate, cut in two wherever it crosses zero. */
 function cornersOf(steps: readonly FundStep[], which: "balance" | "withBudgets", axes: Axes) {
   const corners: Corner[] = [];
-  const zero = toHalfPoint(axes.y(0));
+  const zero = roundToHalfPoint(axes.y(0));
   let last: Corner | undefined;
   for (const step of steps) {
-    const x = toHalfPoint(axes.x(step.date));
+    const x = Math.round(axes.x(step.date));
     const amount = step[which];
     if (last) corners.push({ x, y: last.y, below: last.below });
     if (amount === null) break;
@@ -29,10 +48,10 @@ function cornersOf(steps: readonly FundStep[], which: "balance" | "withBudgets",
     if (last && last.below !== below) {
       corners.push({ x, y: zero, below: last.below }, { x, y: zero, below });
     }
-    const y = toHalfPoint(axes.y(amount));
-    if (y !== last?.y || below !== last.below) corners.push((last = { x, y, below }));
+    last = { x, y: roundToHalfPoint(axes.y(amount)), below };
+    corners.push(last);
   }
-  return corners;
+  return removeCollinearCorners(corners);
 }
 
 /** The full-budget line, from where it leaves the projection. It never comes back. */
@@ -53,10 +72,14 @@ export function chartPaths(steps: readonly FundStep[], axes: Axes) {
 
   function side(below: boolean) {
     const onSide = (corner: Corner) => corner.below === below;
-    const stroke = line(x, y).defined(onSide);
+    // `digits(null)` skips d3's rounding, since the coordinates are already rounded.
+    const stroke = line(x, y).defined(onSide).digits(null);
+    const fill = area(x, roundToHalfPoint(axes.y(0)), y)
+      .defined(onSide)
+      .digits(null);
     return {
       line: stroke(balance) ?? "",
-      fill: area(x, toHalfPoint(axes.y(0)), y).defined(onSide)(balance) ?? "",
+      fill: fill(balance) ?? "",
       budgets: stroke(budgets) ?? "",
     };
   }
