@@ -15,7 +15,16 @@ interface Props extends TappableProps {
 export function IconButton({ glyph, label, kind = "plain", style, ...props }: Props) {
   const styles = useStyles();
   return (
-    <Tappable aria-label={label} {...props} style={[styles.plain, styles[kind], style]}>
+    <Tappable
+      aria-label={label}
+      {...props}
+      style={[
+        styles.plain,
+        styles[kind],
+        kind === "floating" && props.disabled && styles.floatingDisabled,
+        style,
+      ]}
+    >
       <Icon glyph={glyph} size={22} ink={kind === "floating" ? "onPrimary" : "text"} />
     </Tappable>
   );
@@ -36,4 +45,6 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.primary,
     boxShadow: "0 4px 12px rgba(0,0,0,0.25)",
   },
+  // Opaque, so that the content underneath does not show through.
+  floatingDisabled: { opacity: 1, backgroundColor: colors.outline },
 }));

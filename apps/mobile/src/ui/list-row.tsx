@@ -12,6 +12,8 @@ export interface ListRowProps {
   title: string;
   detail?: string;
   detailInk?: Ink;
+  /** A muted line below `detail`. */
+  footnote?: string;
   /** The colour of a dot before the title. */
   dot?: string;
   value?: string;
@@ -35,31 +37,38 @@ export function ListRow({ title, detail, value, valueDetail, onPress, ...props }
   const content = (
     <>
       {props.leading}
-      <View style={styles.words}>
-        <View style={styles.titleLine}>
-          {props.dot ? <View style={[styles.dot, { backgroundColor: props.dot }]} /> : null}
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-        </View>
-        {detail ? (
-          <Text variant="caption" ink={props.detailInk ?? "muted"}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      {value ? (
-        <View style={styles.figures}>
-          <Text variant="label" ink={props.valueInk} align="right" tabular>
-            {value}
-          </Text>
-          {valueDetail ? (
-            <Text variant="caption" ink={props.valueDetailInk ?? "muted"} align="right" tabular>
-              {valueDetail}
+      <View style={styles.columns}>
+        <View style={styles.words}>
+          <View style={styles.titleLine}>
+            {props.dot ? <View style={[styles.dot, { backgroundColor: props.dot }]} /> : null}
+            <Text variant="label" numberOfLines={2}>
+              {title}
+            </Text>
+          </View>
+          {detail ? (
+            <Text variant="caption" ink={props.detailInk ?? "muted"}>
+              {detail}
+            </Text>
+          ) : null}
+          {props.footnote ? (
+            <Text variant="caption" ink="muted">
+              {props.footnote}
             </Text>
           ) : null}
         </View>
-      ) : null}
+        {value ? (
+          <View style={styles.figures}>
+            <Text variant="label" ink={props.valueInk} align="right" tabular>
+              {value}
+            </Text>
+            {valueDetail ? (
+              <Text variant="caption" ink={props.valueDetailInk ?? "muted"} align="right" tabular>
+                {valueDetail}
+              </Text>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
       {props.chevron && !props.disabled && <Icon glyph={ChevronRight} size={18} ink="muted" />}
     </>
   );
@@ -94,8 +103,18 @@ const useStyles = defineStyles((colors) => ({
     paddingVertical: SPACE.sm,
     opacity: 1,
   },
-  words: { flex: 1 },
+  // `figures` wraps to its own line when it would leave `words` less than its `flexBasis`.
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: "36%" },
   titleLine: { flexDirection: "row", alignItems: "center", gap: 6 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.round },
-  figures: { maxWidth: "60%" },
+  figures: { maxWidth: "100%" },
 }));

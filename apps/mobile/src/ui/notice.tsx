@@ -5,6 +5,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Button } from "./button";
 import { type Glyph, Icon } from "./icon";
 import { Column, Row } from "./layout";
 import { Text } from "./text";
@@ -37,26 +38,31 @@ interface NoticeProps extends BadgeProps {
   message?: string;
   /** Screen readers announce it as it appears. */
   alert?: boolean;
+  /** A text button at the end of the title row. */
+  action?: { label: string; onPress: () => void };
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function Notice({ tone, title, glyph, message, alert, children }: NoticeProps) {
+export function Notice({ tone, title, glyph, message, alert, action, children }: NoticeProps) {
   const { ink, fill } = useTone(tone);
   useAnnouncement(alert && title);
   return (
     <Column
       gap="xs"
       role={alert ? "alert" : undefined}
-      style={[styles.notice, { backgroundColor: fill }]}
+      style={[styles.notice, action && styles.withAction, { backgroundColor: fill }]}
     >
-      <Row gap="sm" align="flex-start">
-        <View style={styles.glyph}>
-          <Icon glyph={glyph ?? GLYPHS[tone]} size={18} ink={ink} />
-        </View>
-        <Text variant={message ? "strong" : "label"} ink={tone === "neutral" ? "text" : ink}>
-          {title}
-        </Text>
+      <Row gap="md">
+        <Row grow gap="sm" align="flex-start">
+          <View style={styles.glyph}>
+            <Icon glyph={glyph ?? GLYPHS[tone]} size={18} ink={ink} />
+          </View>
+          <Text variant={message ? "strong" : "label"} ink={tone === "neutral" ? "text" : ink}>
+            {title}
+          </Text>
+        </Row>
+        {action && <Button kind="link" {...action} />}
       </Row>
       {message ? <Text style={styles.message}>{message}</Text> : null}
       {children ? (
@@ -76,6 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
   },
   notice: { padding: SPACE.md, borderRadius: RADIUS.lg },
+  withAction: { paddingVertical: SPACE.sm },
   glyph: { paddingTop: 1 },
   message: { fontSize: 14, lineHeight: 20 },
   actions: { marginTop: SPACE.sm },

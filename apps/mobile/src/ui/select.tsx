@@ -5,6 +5,7 @@ import { Keyboard, ScrollView, View } from "react-native";
 
 import { useInputStyles } from "./field";
 import { Icon } from "./icon";
+import { Row } from "./layout";
 import { Overlay } from "./overlay";
 import type { ChoiceProps, Option } from "./segmented";
 import { SheetHeading } from "./sheet-heading";
@@ -57,12 +58,12 @@ export function Select<Value>({ label, options, value, onChange }: SelectProps<V
                   }}
                   style={styles.option}
                 >
-                  <Text variant="label" style={styles.name}>
-                    {option.label}
-                  </Text>
-                  <Text ink="muted" style={styles.detail}>
-                    {option.detail}
-                  </Text>
+                  <Row grow wrap style={styles.optionText}>
+                    <Text variant="label" style={styles.name}>
+                      {option.label}
+                    </Text>
+                    {option.detail ? <Text ink="muted">{option.detail}</Text> : null}
+                  </Row>
                   {option.value === value && <Icon glyph={Check} size={18} />}
                 </Tappable>
               ))}
@@ -86,5 +87,5 @@ const useStyles = defineStyles((colors) => ({
     borderBottomColor: colors.divider,
   },
   name: { minWidth: 44 },
-  detail: { flex: 1 },
+  optionText: { columnGap: SPACE.sm, paddingVertical: SPACE.sm },
 }));

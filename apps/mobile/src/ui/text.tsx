@@ -33,6 +33,6 @@ export function Text({ variant = "body", ink = "text", align, tabular, level, ..
 
 const variants = StyleSheet.create(TYPE);
 const styles = StyleSheet.create({
-  base: { fontFamily: FONT_FAMILY, flexShrink: 1 },
+  base: { fontFamily: FONT_FAMILY, flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ["tabular-nums"] },
 });
