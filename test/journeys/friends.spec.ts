@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from "../support/journey";
 import { addCost, addStay, addTrip, befriend, join, newPlanner, planOf } from "../support/plans";
-import { copiedBy, now, submitInvitation } from "../support/sharing";
+import { copiedBy, enterInvitation, now } from "../support/sharing";
 import { answer, button } from "../support/trip-screens";
 
 const onFriends = { now, path: "/friends" };
@@ -107,7 +107,7 @@ test("the user's own link says so, and so does a friend's pasted into Join", asy
   await expect(heading(page, "This is your own link")).toBeVisible();
   await button(page, "Close").click();
   await button(page, "Join").click();
-  await submitInvitation(page, `leeway:/${await linkOf(friend)}`);
+  await enterInvitation(page, `leeway:/${await linkOf(friend)}`);
   await expect(heading(page, "You and Friend are already friends")).toBeVisible();
   await button(page, "See their trips").click();
   await expect(page).toHaveURL("/friends");
@@ -134,6 +134,6 @@ test("a replaced link stops working, and friends stay", async ({
   await openAs(await newPlanner({ name: "Companion" }), { now, path: oldLink });
   await expect(heading(page, "This link no longer works")).toBeVisible();
   await button(page, "Paste another link").click();
-  await submitInvitation(page, `Add me on Leeway: ${newLink}`);
+  await enterInvitation(page, `Add me on Leeway: ${newLink}`);
   await expect(heading(page, "Add Planner as a friend?")).toBeVisible();
 });

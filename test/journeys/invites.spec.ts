@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from "../support/journey";
 import { addTrip, call, join, newPlanner, tripOf } from "../support/plans";
-import { copiedBy, joinWith, now, submitInvitation } from "../support/sharing";
+import { copiedBy, enterInvitation, joinWith, now, submitInvitation } from "../support/sharing";
 import { button, dialog } from "../support/trip-screens";
 
 async function invitation() {
@@ -51,7 +51,7 @@ test("a code stops working when replaced or switched off", async ({
   await expect(button(ownerPage, "Share invite")).toBeVisible();
 
   await button(page, "Enter another code").click();
-  await submitInvitation(page, code);
+  await enterInvitation(page, code);
   await expect(page.getByRole("alert")).toHaveText("Code not found");
   await expect(page.getByLabel("Code or link")).toHaveValue(code);
   await expectAccessible(page);
@@ -74,7 +74,7 @@ test("someone who has joined, even on another device, goes straight to the trip"
   await openAs(guest, { now });
   await button(page, "Join").click();
   await join(guest, owner, tripId);
-  await submitInvitation(page, code);
+  await enterInvitation(page, code);
   await expect(page.getByText("Companion (you)")).toBeVisible();
   await button(page, "Back").click();
   await expect(page).toHaveURL("/");
@@ -115,4 +115,28 @@ test("an invite to a trip that is over says so", async ({ page, openAs }) => {
   const { guest, code } = await invitation();
   await openAs(guest, { now: "2055-06-12T09:00:00Z", path: `/join/${code}` });
   await expect(page.getByText("This trip is over")).toBeVisible();
+});
+
+test("the last character of a code opens the confirmation", async ({ page, openAs }) => {
+  const { guest, code } = await invitation();
+  await openAs(guest, { now, path: "/enter-code" });
+  await page.getByLabel("Code or link").pressSequentially(code);
+  await expect(button(page, "Join trip")).toBeVisible();
+});
+
+test("editing a rejected code sends no request until Continue", async ({
+  page,
+  openAs,
+  errors,
+}) => {
+  errors.allow(/preview_invite/);
+  const { guest, code } = await invitation();
+  await openAs(guest, { now, path: "/enter-code" });
+  await enterInvitation(page, "00000000");
+  await expect(page.getByRole("alert")).toHaveText("Code not found");
+
+  const nextRequest = page.waitForRequest("**/rpc/preview_invite");
+  await enterInvitation(page, "00000001");
+  await submitInvitation(page, code);
+  expect((await nextRequest).postDataJSON()).toEqual({ code });
 });

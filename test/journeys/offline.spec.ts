@@ -52,7 +52,7 @@ test("check 11: opened in airplane mode, the plan shows and nothing can be edite
 
   await rowOf(page, "Rome").click();
   await expectFigure(page, "Trip total", "£1,900");
-  await expectViewOnly("Edit trip", "Add stay", "Rome", "Add cost", "Leave trip");
+  await expectViewOnly("Edit trip", "Add stay", "Rome", "Add cost");
   await expect(checkbox(page, "Hotel paid")).toBeDisabled();
   await rowOf(page, "Hotel").click();
   await expect(page.getByRole("dialog")).toContainText("£1,900");

@@ -17,15 +17,19 @@ export async function copiedBy(control: Locator) {
   return clipboard();
 }
 
+/** The first complete code or link is submitted automatically. */
+export const enterInvitation = (page: Page, text: string) => page.getByRole("textbox").fill(text);
+
+/** For incomplete input, and for any attempt after the first. */
 export async function submitInvitation(page: Page, text: string) {
-  await page.getByRole("textbox").fill(text);
+  await enterInvitation(page, text);
   await button(page, "Continue").click();
 }
 
 /** From the Trips tab to the trip's own page. */
 export async function joinWith(page: Page, text: string) {
   await button(page, "Join").click();
-  await submitInvitation(page, text);
+  await enterInvitation(page, text);
   await button(page, "Join trip").click();
   await expect(page).toHaveURL(/\/trip\//);
 }

@@ -55,7 +55,7 @@ function Heading({ friends }: { friends: Friend[] }) {
           glyph={Link}
           label={t("friends.link.title")}
           onPress={() => router.push("/friend-link")}
-          style={{ marginEnd: -SPACE.sm }}
+          style={{ marginEnd: -SPACE.md }}
         />
       </PageTitle>
       {count > 0 && (

@@ -7,12 +7,11 @@ import { askIfSure } from "./write-button";
 
 /** Says what leaving will do. Resolves with true, or with null if the user stays. */
 export function askToLeave(trip: Trip) {
-  const question = t("sharing.leave.title", { title: trip.title });
-  const heir = trip.members.find(({ seat }) => seat !== trip.seat);
-  if (!heir) return askIfSure(question, t("sharing.leave.alone"), t("sharing.leave.confirmAlone"));
+  const nextOwner = ownsTrip(trip) && trip.members.find(({ seat }) => seat !== trip.seat);
+  const message = t("sharing.leave.message");
   return askIfSure(
-    question,
-    t("sharing.leave.message", { passesOn: String(ownsTrip(trip)), heir: heir.name }),
+    t("sharing.leave.title", { title: trip.title }),
+    nextOwner ? `${t("sharing.leave.nextOwner", { name: nextOwner.name })} ${message}` : message,
     t("sharing.leave.action"),
   );
 }

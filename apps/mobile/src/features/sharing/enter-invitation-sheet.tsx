@@ -1,5 +1,6 @@
 import { parseInvitation } from "@leeway/core";
 import { router } from "expo-router";
+import { useFormState } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { previewFriendLink } from "@/data/friends";
@@ -48,6 +49,13 @@ function EntrySheet({ words, ...keyboard }: { words: Words } & InputProps) {
       wrong_code_limit: "invitation",
     },
   });
+  const { isSubmitted } = useFormState({ control: editor.control });
+
+  // First attempt only: each keystroke of a correction would count toward `LIMITS.wrongCodes`.
+  function submitIfComplete(text: string) {
+    if (!isSubmitted && parseInvitation(text).ok) void editor.submit();
+  }
+
   return (
     <FormSheet title={t(`${words}.title`)} editor={editor} saveLabel={t("sharing.enter.next")}>
       <TextField
@@ -59,6 +67,7 @@ function EntrySheet({ words, ...keyboard }: { words: Words } & InputProps) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
+        onEdit={submitIfComplete}
         onSubmitEditing={editor.submit}
         {...keyboard}
       />

@@ -16,9 +16,23 @@ import { ownsTrip } from "./owns-trip";
 import { RemoveButton } from "./remove-button";
 import { WriteButton } from "./write-button";
 
-export function MembersSection({ trip, readOnly }: { trip: Trip; readOnly: boolean }) {
+interface Props {
+  trip: Trip;
+  readOnly: boolean;
+}
+
+export function MembersSection({ trip, readOnly }: Props) {
   return (
     <Column>
+      {trip.members.length > 1 && <MemberList trip={trip} readOnly={readOnly} />}
+      {!readOnly && (ownsTrip(trip) || trip.inviteActive) && <InviteButton trip={trip} />}
+    </Column>
+  );
+}
+
+function MemberList({ trip, readOnly }: Props) {
+  return (
+    <>
       <SectionHeading title={t("sharing.members")} />
       {trip.members.map((member) => (
         <ListRow
@@ -29,8 +43,7 @@ export function MembersSection({ trip, readOnly }: { trip: Trip; readOnly: boole
           trailing={!readOnly && <WayOut trip={trip} member={member} />}
         />
       ))}
-      {!readOnly && (ownsTrip(trip) || trip.inviteActive) && <InviteButton trip={trip} />}
-    </Column>
+    </>
   );
 }
 

@@ -36,10 +36,8 @@ export const sharing = {
     action: "Leave trip",
     title: "Leave {title}?",
     message:
-      "{passesOn, select, true {{heir} becomes the owner. } other {}}What you haven’t paid is split among the others. What you have paid stays on the trip, and out of your fund.",
-    alone:
-      "You are its only member, so the trip is deleted with its stays, costs and photo. What you have paid stays out of your fund.",
-    confirmAlone: "Leave and delete",
+      "What you haven’t paid is split among the others. What you have paid stays on the trip, and out of your fund.",
+    nextOwner: "{name} becomes the owner.",
     done: "You left {title}",
   },
   remove: {
