@@ -109,3 +109,12 @@ test("a cost kept as the owner's own is not split with someone who joins", async
   await page.reload();
   await expectFigure(page, "Your share", "£500");
 });
+
+test("a cost that all members paid reports its status once", async ({ page, openAs }) => {
+  const { owner, tripId } = await tripForTwo();
+  const costId = await addCost(owner, tripId);
+  await tick(owner, costId, 0);
+  await tick(owner, costId, 1);
+  await openAs(owner, onTrip(tripId));
+  await expect(button(page, /^Hotel/)).toHaveAccessibleName("Hotel Everyone has paid £300 of £600");
+});

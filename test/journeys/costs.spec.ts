@@ -103,3 +103,11 @@ test("a trip of 1,000 costs draws few of them, and refuses one more by name", as
   await expect(page.getByRole("alert")).toHaveText("A trip can have at most 1,000 costs.");
   expect(await page.getByText(/^Cost \d+$/).count()).toBeLessThan(100);
 });
+
+test("the return key moves focus from a cost's label to its amount", async ({ page, openAs }) => {
+  const planner = await newPlanner({ today });
+  await openAs(planner, onTrip(await addTrip(planner)));
+  await press(page, "Add cost");
+  await field(page, "What is it for?").press("Enter");
+  await expect(field(page, "Amount")).toBeFocused();
+});

@@ -23,6 +23,7 @@ test("dates before 2000, a long title and a 501st trip are refused by name", asy
   const planner = await newPlanner({ today });
   await loadTrips([planner.id], { trips: LIMITS.tripsPerUser, costs: 0, today });
   await openAs(planner, { path: "/new-trip", now });
+  await press(page, /^Photo, title and leave/);
   await expectRefusal(
     page,
     { "Where to?": "Oslo", "First day": "1999-12-31", Title: "x".repeat(61) },

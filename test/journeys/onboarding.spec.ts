@@ -74,3 +74,8 @@ test.describe("in Germany", () => {
     });
   });
 });
+
+test("onboarding opens with the name field focused", async ({ page, openAs }) => {
+  await openAs(await newAccount(), { now });
+  await expect(page.getByLabel("Your name")).toBeFocused();
+});

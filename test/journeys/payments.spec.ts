@@ -111,7 +111,7 @@ test("the form's toggle asks and offers what a tick does", async ({ page, openAs
   const { planner, tripId } = await owingHotel();
   await openAs(planner, onTrip(tripId));
   await press(page, /^Hotel/);
-  await checkbox(page, "You paid").check();
+  await checkbox(page, "Already paid").check();
   await fill(page, { Due: "2027-03-01" });
   await press(page, "Save");
   await answer(page, "Is this already out", "Take it from my fund");
@@ -121,7 +121,7 @@ test("the form's toggle asks and offers what a tick does", async ({ page, openAs
   await call(planner, "update_balance", { amount: 450_00, today });
   await page.reload({ waitUntil: "networkidle" });
   await press(page, /^Hotel/);
-  await checkbox(page, "You paid").uncheck();
+  await checkbox(page, "Already paid").uncheck();
   await expect(button(page, "Currency: GBP")).toBeEnabled();
   await press(page, "Save");
   await answer(page, "Did the money come back?", "Yes");

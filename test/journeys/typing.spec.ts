@@ -57,6 +57,7 @@ test("bad input gets a sentence for each field, and stays as typed", async ({ pa
     Budget: "1000000000",
     "Leave days": "a few",
   };
+  await press(page, /^Photo, title and leave/);
   await fill(page, typed);
   await press(page, "Save");
   await expect(alerts).toHaveText([

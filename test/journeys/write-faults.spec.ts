@@ -111,14 +111,14 @@ test("a tick that was saved with a lost reply can still be taken back in the for
   const planner = await newPlanner({ today });
   await openAs(planner, { path: `/edit-cost?tripId=${await addTrip(planner)}`, now });
   await fill(page, { "What is it for?": "Ferry", Amount: "80" });
-  await checkbox(page, "You paid").check();
+  await checkbox(page, "Already paid").check();
   await page.route("**/save_cost", dropReply, { times: 1 });
   await press(page, "Save");
   await expect(page.getByText(UNREACHABLE)).toBeVisible();
-  await expect(button(page, "You £80")).toBeVisible();
+  await expect(button(page, "Already paid £80")).toBeVisible();
   expect(await inFund(planner)).toBe(920_00);
 
-  await checkbox(page, "You paid").uncheck();
+  await checkbox(page, "Already paid").uncheck();
   await save(page);
   expect(await inFund(planner)).toBe(1000_00);
 });

@@ -77,6 +77,10 @@ export function OnboardingPage() {
           hint={t("onboarding.nameHint")}
           autoComplete="name"
           autoCapitalize="words"
+          autoFocus
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => editor.form.setFocus("openingBalance")}
         />
 
         <Text variant="heading" level={2} style={styles.section}>
@@ -106,19 +110,17 @@ export function OnboardingPage() {
         </Text>
         <AllowanceFields />
         <FieldRow>
-          <DaysField
-            grow
-            signed
-            control={control}
-            name="carriedOver"
-            label={t("onboarding.carriedOver")}
-          />
-          <DaysField
-            grow
-            control={control}
-            name="alreadyTaken"
-            label={t("onboarding.alreadyTaken")}
-          />
+          <Column grow style={styles.wideField}>
+            <DaysField
+              signed
+              control={control}
+              name="carriedOver"
+              label={t("onboarding.carriedOver")}
+            />
+          </Column>
+          <Column grow style={styles.wideField}>
+            <DaysField control={control} name="alreadyTaken" label={t("onboarding.alreadyTaken")} />
+          </Column>
         </FieldRow>
 
         <SaveFailure failure={editor.failure} />
@@ -136,4 +138,8 @@ export function OnboardingPage() {
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: SPACE.sm } });
+const styles = StyleSheet.create({
+  section: { marginTop: SPACE.sm },
+  // Fits the `alreadyTaken` label on one line. Narrower screens stack the fields.
+  wideField: { minWidth: 152 },
+});

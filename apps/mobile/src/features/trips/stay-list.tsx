@@ -35,7 +35,9 @@ export function StayRow({ tripId, editable, figures }: Props & { figures: StayFi
   const converted = stay.currency !== currency && budget !== null && budget > 0;
   const usage = overBudget
     ? t("trips.stays.over", { amount: moneyText(overBudget, currency) })
-    : costed && t("trips.stays.costed", { amount: moneyText(costed, currency) });
+    : costed &&
+      costed !== budget &&
+      t("trips.stays.costed", { amount: moneyText(costed, currency) });
   const open = () =>
     router.navigate({ pathname: "/edit-stay", params: { tripId, stayId: stay.id } });
 
@@ -46,13 +48,12 @@ export function StayRow({ tripId, editable, figures }: Props & { figures: StayFi
       detail={dotted(
         spanText(stay, today),
         t("trips.stays.nights", { count: nights, number: numberText(nights) }),
-        converted && original,
       )}
       {...(stay.budget === 0
         ? { value: t("trips.stays.noBudget"), valueInk: "muted" }
         : {
             value: converted ? moneyText(budget, currency) : original,
-            valueDetail: usage || undefined,
+            valueDetail: [converted && original, usage].filter(Boolean).join("\n"),
             valueDetailInk: overBudget ? "caution" : "muted",
           })}
       disabled={offline}

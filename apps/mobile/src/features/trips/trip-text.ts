@@ -36,12 +36,13 @@ export function countdownText(trip: Pick<TripOutlook, "daysAway" | "start" | "en
     : t("trips.countdown.years", { number: numberText(Math.round(months / 12)) });
 }
 
+/** "10 days of leave". */
+export const formatLeaveDays = (count: number) =>
+  t("trips.leave", { count, days: daysText(count) });
+
 /** "7–21 Aug · 10 days of leave". */
 export const whenText = (figures: TripOutlook, today?: Day) =>
-  dotted(
-    spanText(figures, today),
-    t("trips.leave", { count: figures.leaveDays, days: daysText(figures.leaveDays) }),
-  );
+  dotted(spanText(figures, today), formatLeaveDays(figures.leaveDays));
 
 const unconvertedText = (sums: [CurrencyCode, Minor][]) =>
   sums.map(([currency, amount]) => moneyText(amount, currency)).join(" + ");

@@ -14,7 +14,7 @@ export const onboarding = {
   leave: "Leave",
   annualDays: "Leave a year",
   yearStartMonth: "Leave year starts",
-  accrual: "You get it",
+  accrual: "How you get it",
   allAtOnce: "All at once",
   monthly: "Monthly",
   earnedPerMonth: "Earned each month",

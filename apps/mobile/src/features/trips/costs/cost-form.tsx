@@ -80,6 +80,9 @@ export function CostForm({ trip, cost, defaults }: Props) {
         label={t("trips.costs.label")}
         placeholder={t("trips.costs.labelExample")}
         autoFocus={!defaults.label}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => editor.form.setFocus("amount")}
       />
       <MoneyFields
         label={t("trips.costs.amount")}

@@ -33,8 +33,7 @@ export function CostRow({ trip, cost, readOnly }: { trip: Trip; cost: Cost; read
   const outlook = useOutlook();
   const { share, overdue } = costFigures(outlook, trip, cost);
   const late = ownsTrip(trip) ? lateSeats(trip, cost) : [];
-  const lines = [
-    standingText(outlook, trip, cost),
+  const footnoteLines = [
     payersText(trip, cost),
     late.length > 0 && t("trips.costs.leftOut", { names: seatNames(trip, late) }),
   ];
@@ -44,8 +43,9 @@ export function CostRow({ trip, cost, readOnly }: { trip: Trip; cost: Cost; read
         ? { control: <ShareTick trip={trip} cost={cost} /> }
         : { leading: <PaidMark share={share} /> })}
       title={cost.label}
-      detail={lines.filter(Boolean).join("\n")}
+      detail={standingText(outlook, trip, cost)}
       detailInk={overdue ? "danger" : "muted"}
+      footnote={footnoteLines.filter(Boolean).join("\n")}
       {...amountTexts(outlook, trip, cost)}
       valueInk={share ? "text" : "muted"}
       onPress={() =>

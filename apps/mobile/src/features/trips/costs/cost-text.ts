@@ -41,10 +41,14 @@ export function paymentText(share: Share, { currency }: Cost) {
 export const placeOf = (trip: Trip, cost: Cost) =>
   trip.stays.find(({ id }) => id === cost.stayId)?.place;
 
+const isPaidByEveryone = ({ shares }: Cost) => shares.length > 1 && shares.every(isPaidUp);
+
 /** Where the user stands with a cost: "Due 7 Aug · Mahé". */
 export function standingText(outlook: Outlook, trip: Trip, cost: Cost) {
   const { share, paid, overdue } = costFigures(outlook, trip, cost);
   const date = dateText(cost.due, outlook.today);
+  // `payersText` already reports this state as "Everyone has paid".
+  if (share && isPaidByEveryone(cost) && overpaidOf(share) === 0) return placeOf(trip, cost);
   return dotted(
     !paid && t(overdue ? "trips.costs.overdue" : "trips.costs.due", { date }),
     share && (paid || share.paid > 0) && paymentText(share, cost),

@@ -30,44 +30,45 @@ export function PaidField({ trip, cost }: { trip: Trip; cost?: Cost }) {
     amount === typedAmount(cost.amount, currency) &&
     String(split) === String(cost.split);
 
-  return (
-    <Field label={t("trips.costs.shares")}>
-      <View>
-        {seats.map((seat) => {
-          const name = seatName(trip, seat);
-          const former = !trip.members.some((member) => member.seat === seat);
-          const share = shares.find((own) => own.seat === seat);
-          const change = ticks.find((tick) => tick.seat === seat);
-          const paid = change?.paid ?? isPaidUp(share);
-          const others = ticks.filter((tick) => tick !== change);
-          const toggle = () =>
-            onChange(paid === isPaidUp(share) ? [...others, { seat, paid: !paid }] : others);
-          const payment =
-            share?.paid && !change && cost
-              ? sharesHold
-                ? paymentText(share, cost)
-                : t("trips.costs.paidSoFar", { amount: moneyText(share.paid, cost.currency) })
-              : undefined;
-          return (
-            <ListRow
-              key={seat}
-              control={
-                <Tick
-                  label={t("payments.tick", { label: name })}
-                  checked={paid}
-                  disabled={former}
-                  onPress={toggle}
-                />
-              }
-              title={name}
-              onPress={toggle}
-              disabled={former}
-              detail={payment}
-              value={share && sharesHold ? moneyText(share.amount, currency) : undefined}
-            />
-          );
-        })}
-      </View>
-    </Field>
+  const isOnlyPayer = trip.members.length === 1 && seats.length === 1;
+
+  const rows = (
+    <View>
+      {seats.map((seat) => {
+        const title = isOnlyPayer ? t("trips.costs.alreadyPaid") : seatName(trip, seat);
+        const former = !trip.members.some((member) => member.seat === seat);
+        const share = shares.find((own) => own.seat === seat);
+        const change = ticks.find((tick) => tick.seat === seat);
+        const paid = change?.paid ?? isPaidUp(share);
+        const others = ticks.filter((tick) => tick !== change);
+        const toggle = () =>
+          onChange(paid === isPaidUp(share) ? [...others, { seat, paid: !paid }] : others);
+        const payment =
+          share?.paid && !change && cost
+            ? sharesHold
+              ? paymentText(share, cost)
+              : t("trips.costs.paidSoFar", { amount: moneyText(share.paid, cost.currency) })
+            : undefined;
+        return (
+          <ListRow
+            key={seat}
+            control={
+              <Tick
+                label={isOnlyPayer ? title : t("payments.tick", { label: title })}
+                checked={paid}
+                disabled={former}
+                onPress={toggle}
+              />
+            }
+            title={title}
+            onPress={toggle}
+            disabled={former}
+            detail={payment}
+            value={share && sharesHold ? moneyText(share.amount, currency) : undefined}
+          />
+        );
+      })}
+    </View>
   );
+  return isOnlyPayer ? rows : <Field label={t("trips.costs.shares")}>{rows}</Field>;
 }

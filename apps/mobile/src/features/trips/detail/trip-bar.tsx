@@ -17,11 +17,13 @@ import { SPACE } from "@/ui/tokens";
 
 interface Props {
   figures: TripOutlook;
-  /** Once the photo has scrolled away, the bar takes a ground and the title. */
+  /** Once the photo has scrolled away, the bar has an opaque background. */
   solid: boolean;
+  /** True once the page heading has scrolled under the bar. */
+  showsTitle: boolean;
 }
 
-export function TripBar({ figures: { trip, status }, solid }: Props) {
+export function TripBar({ figures: { trip, status }, solid, showsTitle }: Props) {
   const styles = useStyles();
   const offline = useOffline();
   const { top } = useSafeAreaInsets();
@@ -35,7 +37,7 @@ export function TripBar({ figures: { trip, status }, solid }: Props) {
     <Row gap="sm" style={[styles.bar, solid && styles.solid, { paddingTop }]}>
       <IconButton kind="onPhoto" glyph={ChevronLeft} label={t("common.back")} onPress={goBack} />
       <Text aria-hidden variant="heading" numberOfLines={1} style={styles.title}>
-        {solid ? trip.title : null}
+        {showsTitle ? trip.title : null}
       </Text>
       {(!past || ownsTrip(trip)) && (
         <IconButton

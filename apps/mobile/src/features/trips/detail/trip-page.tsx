@@ -28,7 +28,8 @@ export function TripPage() {
 
 function TripContent({ figures }: { figures: TripOutlook }) {
   const { trip, stays, status } = figures;
-  const [scrolled, setScrolled] = useState(false);
+  const [isCoverHidden, setIsCoverHidden] = useState(false);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
   const past = status === "past";
   const editable = !past && ownsTrip(trip);
   const rows = ["stays" as const, ...stays, "costs" as const, ...trip.costs];
@@ -43,7 +44,7 @@ function TripContent({ figures }: { figures: TripOutlook }) {
   return (
     <Page fullBleed>
       <Column grow>
-        <TripBar figures={figures} solid={scrolled} />
+        <TripBar figures={figures} solid={isCoverHidden} showsTitle={isHeadingHidden} />
         <PageList
           data={rows}
           initialNumToRender={8}
@@ -53,9 +54,10 @@ function TripContent({ figures }: { figures: TripOutlook }) {
           renderItem={renderRow}
           ListHeaderComponent={<TripOverview figures={figures} />}
           ListFooterComponent={<TripFoot figures={figures} />}
-          onScroll={({ nativeEvent }) =>
-            setScrolled(nativeEvent.contentOffset.y > COVER_HEIGHT / 2)
-          }
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            setIsCoverHidden(contentOffset.y > COVER_HEIGHT / 2);
+            setIsHeadingHidden(contentOffset.y > COVER_HEIGHT);
+          }}
         />
       </Column>
     </Page>

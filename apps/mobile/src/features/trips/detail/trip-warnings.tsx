@@ -23,9 +23,8 @@ export function TripWarnings({ figures }: { figures: TripOutlook }) {
   const unearned = unearnedText(figures, outlook.leave);
   const budgetOf =
     verdict?.kind === "gap" && verdict.cause.kind === "budget" ? verdict.cause.stay.id : null;
-  const seeFix = (
-    <Button kind="outline" label={t("trips.verdict.seeFix")} onPress={() => openBalances("fund")} />
-  );
+  const seeFix = { label: t("trips.verdict.seeFix"), onPress: () => openBalances("fund") };
+  const seeLeave = { label: t("trips.verdict.seeLeave"), onPress: () => openBalances("leave") };
 
   return (
     <>
@@ -39,14 +38,14 @@ export function TripWarnings({ figures }: { figures: TripOutlook }) {
                 })
               : t("trips.verdict.staysShort")
           }
-        >
-          {seeFix}
-        </Notice>
+          action={seeFix}
+        />
       )}
       {verdict?.kind === "gap" && (
         <Notice tone="caution" title={gapText(verdict, outlook)}>
           {budgetOf !== null && ownsTrip(trip) && (
             <Button
+              grow
               kind="outline"
               label={t("trips.verdict.addAsCost")}
               disabled={offline}
@@ -55,18 +54,10 @@ export function TripWarnings({ figures }: { figures: TripOutlook }) {
               }
             />
           )}
-          {seeFix}
+          <Button grow kind="outline" {...seeFix} />
         </Notice>
       )}
-      {unearned ? (
-        <Notice tone="caution" title={unearned}>
-          <Button
-            kind="outline"
-            label={t("trips.verdict.seeLeave")}
-            onPress={() => openBalances("leave")}
-          />
-        </Notice>
-      ) : null}
+      {unearned ? <Notice tone="caution" title={unearned} action={seeLeave} /> : null}
     </>
   );
 }

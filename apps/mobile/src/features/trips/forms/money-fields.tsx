@@ -1,5 +1,6 @@
 import type { CurrencyCode } from "@leeway/core";
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
 import { AmountField, ChoiceField, CURRENCY_OPTIONS, TextField } from "@/features/forms/fields";
 import { amountRule } from "@/features/forms/rules";
@@ -31,12 +32,7 @@ export function MoneyFields({ label, hint, currencyFixed }: Props) {
       : t("trips.costs.converted", { amount: moneyText(converted, home) });
   }
 
-  const currencyField = {
-    grow: true,
-    control,
-    name: "currency",
-    label: t("forms.currency"),
-  } as const;
+  const currencyField = { control, name: "currency", label: t("forms.currency") } as const;
   return (
     <FieldRow>
       <AmountField
@@ -47,15 +43,19 @@ export function MoneyFields({ label, hint, currencyFixed }: Props) {
         currency={currency}
         hint={amountHint()}
       />
-      {currencyFixed ? (
-        <TextField {...currencyField} readOnly hint={t("trips.costs.currencyFixed")} />
-      ) : (
-        <ChoiceField
-          {...currencyField}
-          options={CURRENCY_OPTIONS}
-          onEdit={() => isSubmitted && trigger("amount")}
-        />
-      )}
+      <View style={styles.currency}>
+        {currencyFixed ? (
+          <TextField {...currencyField} readOnly hint={t("trips.costs.currencyFixed")} />
+        ) : (
+          <ChoiceField
+            {...currencyField}
+            options={CURRENCY_OPTIONS}
+            onEdit={() => isSubmitted && trigger("amount")}
+          />
+        )}
+      </View>
     </FieldRow>
   );
 }
+
+const styles = StyleSheet.create({ currency: { minWidth: 104, maxWidth: "100%" } });

@@ -1,4 +1,4 @@
-import { LIMITS, weekdaysIn } from "@leeway/core";
+import { LIMITS } from "@leeway/core";
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 import { useState } from "react";
@@ -6,19 +6,18 @@ import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { planTrip } from "@/data/trips";
-import { TextField } from "@/features/forms/fields";
 import { FormSheet } from "@/features/forms/form-sheet";
 import { textRule } from "@/features/forms/rules";
 import { useEditor } from "@/features/forms/use-editor";
-import { stockKeyOf, type StockPhotoKey } from "@/features/photos/covers";
-import { StockStrip } from "@/features/photos/stock-strip";
+import { STOCK_PHOTO_KEYS, type StockPhotoKey } from "@/features/photos/covers";
 import { t } from "@/i18n/translate";
 import { useOutlook } from "@/store/hooks";
 
 import { confirmDates } from "./confirm-dates";
-import { LeaveField, leaveRules, typedLeave } from "./leave-field";
+import { leaveRules, typedLeave } from "./leave-field";
+import { OptionalTripFields } from "./optional-trip-fields";
 import { StayFields } from "./stay-fields";
-import { isWholeDate, stayArguments, stayRules } from "./stay-rules";
+import { stayArguments, stayRules } from "./stay-rules";
 
 const USUAL_NIGHTS = 7;
 
@@ -29,7 +28,6 @@ export function NewTripSheet() {
   const { currency, today } = useOutlook();
   const [tripId] = useState(randomUUID);
   const [stayId] = useState(randomUUID);
-  const [chosenCover, setChosenCover] = useState<StockPhotoKey>();
 
   const editor = useEditor({
     defaults: {
@@ -39,10 +37,16 @@ export function NewTripSheet() {
       amount: "",
       currency,
       title: "",
+      stockPhotoKey: null as StockPhotoKey | null,
       ...typedLeave(null),
     },
     schema: (typed) =>
-      z.object({ ...stayRules(typed), ...leaveRules(typed), title: textRule(LIMITS.titleLength) }),
+      z.object({
+        ...stayRules(typed),
+        ...leaveRules(typed),
+        title: textRule(LIMITS.titleLength),
+        stockPhotoKey: z.nullable(z.enum(STOCK_PHOTO_KEYS)),
+      }),
     askFirst: async (values) => ((await confirmDates([values], today)) ? values : null),
     save: (values) =>
       planTrip({
@@ -51,29 +55,17 @@ export function NewTripSheet() {
         stay_id: stayId,
         title: values.title || titleFrom(values.place),
         leave_days: values.leaveDays ?? undefined,
-        stock_photo_key: chosenCover,
+        stock_photo_key: values.stockPhotoKey ?? undefined,
         today,
       }),
     onSaved: () => router.replace(`/trip/${tripId}`),
   });
-  const { control } = editor;
-  const [place, start, end] = useWatch({ control, name: ["place", "start", "end"] });
+  const place = useWatch({ control: editor.control, name: "place" });
 
   return (
     <FormSheet title={t("trips.form.newTitle")} editor={editor}>
       <StayFields isNew placeLabel={t("trips.form.where")} nights={USUAL_NIGHTS} />
-      <LeaveField weekdays={isWholeDate(start) && isWholeDate(end) ? weekdaysIn(start, end) : 0} />
-      <TextField
-        control={control}
-        name="title"
-        label={t("trips.form.title")}
-        placeholder={titleFrom(place) || t("trips.form.titleFollows")}
-        onSubmitEditing={editor.submit}
-      />
-      <StockStrip
-        value={chosenCover ?? stockKeyOf({ id: tripId, photoUrl: null, stockPhotoKey: null })}
-        onChange={setChosenCover}
-      />
+      <OptionalTripFields tripId={tripId} defaultTitle={titleFrom(place)} />
     </FormSheet>
   );
 }
