@@ -88,3 +88,12 @@ test("a one-off is added, edited and removed", async ({ page, openAs, errors }) 
   await page.goto(link);
   await expect(page.getByText("This one-off was deleted")).toBeVisible();
 });
+
+test("a one-off needs only its amount, which has the focus", async ({ page, openAs }) => {
+  await openAs(await newPlanner({ today }), balancesOn());
+  await button(page, "Add one-off").click();
+  await expect(page.getByLabel("Amount")).toBeFocused();
+  await page.keyboard.type("50");
+  await page.keyboard.press("Enter");
+  await expect(button(page, "Top-up One-off · 7 Jan +£50")).toBeVisible();
+});

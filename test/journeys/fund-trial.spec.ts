@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from "../support/journey";
-import { planOf } from "../support/plans";
-import { balancesOn, button, fingerOn, plannerWithHotel, readout } from "./fund-helpers";
+import { newPlanner, planOf } from "../support/plans";
+import { balancesOn, button, fingerOn, plannerWithHotel, readout, today } from "./fund-helpers";
 
 test("the chart and verdicts follow a slider, and cancelling saves nothing", async ({
   page,
@@ -70,4 +70,15 @@ test("typed amounts apply once, though a reply is lost, and can be undone", asyn
 
   await button(page, "Undo").click();
   await expect(page.getByText("Rome is short by £400")).toBeVisible();
+});
+
+test("millions of yen fit the amount field at 320 points", async ({ page, openAs }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const planner = await newPlanner({ today, currency: "JPY", monthly_saving: 2_500_000 });
+  await openAs(planner, balancesOn());
+  await button(page, "Try amounts").click();
+  const overflowWidth = await page
+    .getByRole("textbox", { name: "Monthly saving" })
+    .evaluate((input) => input.scrollWidth - input.clientWidth);
+  expect(overflowWidth).toBe(0);
 });

@@ -69,3 +69,21 @@ test("a link to leave that is gone says so", async ({ page, openAs }) => {
   await page.goto("/edit-leave-days?tripId=gone");
   await expect(page.getByText("This trip has been deleted")).toBeVisible();
 });
+
+test("other leave added from a later year defaults to that year", async ({ page, openAs }) => {
+  await openAs(await newPlanner({ today }), onLeave);
+  await press(page, "Later leave year");
+  await press(page, "Add other leave");
+  await save(page);
+  await expect(rowOf(page, "Time off 1 Jan 2028")).toBeVisible();
+});
+
+test("the lost-days warning opens the carry-over setting", async ({ page, openAs }) => {
+  await openAs(await newPlanner({ today }), onLeave);
+  const warning = page.getByText("25 days will be lost");
+  await expect(warning).toBeVisible();
+  await press(page, "Set carry-over");
+  await page.getByRole("radio", { name: "All", exact: true }).click();
+  await save(page);
+  await expect(warning).toBeHidden();
+});

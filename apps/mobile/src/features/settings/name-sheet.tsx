@@ -24,6 +24,7 @@ export function NameSheet() {
         label={t("onboarding.name")}
         hint={t("onboarding.nameHint")}
         autoComplete="name"
+        autoFocus
         onSubmitEditing={editor.submit}
       />
     </FormSheet>

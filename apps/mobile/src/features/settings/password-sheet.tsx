@@ -37,6 +37,7 @@ export function PasswordSheet() {
         control={editor.control}
         name="password"
         label={t("settings.password.new")}
+        autoFocus
         enterKeyHint="next"
         onSubmitEditing={() => editor.form.setFocus("again")}
       />

@@ -12,6 +12,7 @@ import { Panel } from "@/ui/layout";
 import { Text } from "@/ui/text";
 
 import { LonePage } from "./lone-page";
+import { RetryButton } from "./retry-button";
 import { useHome } from "./use-home";
 
 export function NotFoundPage() {
@@ -39,10 +40,7 @@ export function CrashPage({ retry }: ErrorBoundaryProps) {
         title={t("shell.crash.title")}
         message={t("shell.crash.message")}
       >
-        <Button
-          label={t("common.tryAgain")}
-          onPress={() => store.dispatch(refresh()).then(retry)}
-        />
+        <RetryButton onRetry={() => store.dispatch(refresh()).then(retry)} />
       </EmptyState>
     </LonePage>
   );

@@ -10,6 +10,7 @@ import { EmptyState } from "@/ui/empty-state";
 import { useColors } from "@/ui/theme";
 
 import { LonePage } from "./lone-page";
+import { RetryButton } from "./retry-button";
 
 /** Seen only while the device holds no plan. */
 export function LoadingPage() {
@@ -25,7 +26,7 @@ export function LoadingPage() {
           title={t("shell.unreachable.title")}
           message={t("shell.unreachable.message")}
         >
-          <Button label={t("common.tryAgain")} onPress={() => dispatch(refresh())} />
+          <RetryButton onRetry={() => dispatch(refresh())} />
           <Button kind="outline" label={t("common.signOut")} onPress={() => dispatch(signOut())} />
         </EmptyState>
       ) : (

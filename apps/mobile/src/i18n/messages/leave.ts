@@ -6,6 +6,7 @@ export const leave = {
   leftOn: "Left on {date}",
   unit: "{count, plural, one {day} other {days}}",
   nextAccrual: "+{days} on {date}",
+  yearAllowance: "+{days} for that year",
   used: "{taken} taken · {booked} booked",
   free: "{number} free",
   over: "{number} over",
@@ -25,7 +26,8 @@ export const leave = {
     lost: "{days} will be lost on {date}",
     lostAboveLimit:
       "Only {carried} of your {free} free days {count, plural, one {carries} other {carry}} over.",
-    lostAll: "No unused days carry over. If yours do, set the limit in Settings.",
+    lostAll: "No unused days carry over. If yours do, set how many.",
+    setCarryOver: "Set carry-over",
   },
   sum: {
     title: "How it adds up",

@@ -8,10 +8,17 @@ import { t } from "@/i18n/translate";
 import { useOutlook } from "@/store/hooks";
 import { Icon } from "@/ui/icon";
 import { ListRow } from "@/ui/list-row";
+import type { Ink } from "@/ui/theme";
 
 import { goToTrip } from "../go-to-trip";
 import { OneOffRow } from "./one-off-row";
 import { budgetDetail, runningText, shareWords, signedValue } from "./row-words";
+
+/** Matches the chart below zero: red for the projection, amber for the full-budget line. */
+function getRunningBalanceInk({ movement, balance, withBudgets }: LedgerLine): Ink {
+  if (movement.kind === "budget") return (withBudgets ?? 0) < 0 ? "caution" : "muted";
+  return (balance ?? 0) < 0 ? "danger" : "muted";
+}
 
 /** Something that will move the fund, with where it leaves each line of the chart. */
 export function LedgerRow({ line }: { line: LedgerLine }) {
@@ -21,8 +28,8 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
   const date = dateText(movement.date, today);
   const running = {
     valueDetail: runningText(line, currency),
-    valueDetailInk: line.balance !== null && line.balance < 0 ? "danger" : "muted",
-  } as const;
+    valueDetailInk: getRunningBalanceInk(line),
+  };
 
   switch (movement.kind) {
     case "saving":

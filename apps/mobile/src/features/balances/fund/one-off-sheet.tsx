@@ -2,6 +2,7 @@ import { type FundEntry, LIMITS } from "@leeway/core";
 import { randomUUID } from "expo-crypto";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { deleteOneOff, saveOneOff } from "@/data/fund";
@@ -15,6 +16,8 @@ import { t } from "@/i18n/translate";
 import { ask } from "@/platform/ask";
 import { useOutlook, usePlan } from "@/store/hooks";
 import { FieldRow } from "@/ui/field";
+
+import { getDefaultOneOffLabel } from "./row-words";
 
 const SIGNS = [
   { value: 1, label: t("fund.oneOff.in") },
@@ -52,14 +55,16 @@ function OneOffForm({ start }: { start: Partial<FundEntry> }) {
     schema: () =>
       z.object({
         sign: z.number(),
-        label: textRule(LIMITS.labelLength, t("fund.oneOff.labelMissing")),
+        label: textRule(LIMITS.labelLength),
         amount: amountRule(currency, { aboveZero: true }),
         date: dateRule(),
       }),
-    save: ({ sign, label, amount, date }) => saveOneOff({ id, label, date, amount: sign * amount }),
+    save: ({ sign, label, amount, date }) =>
+      saveOneOff({ id, label: label || getDefaultOneOffLabel(sign), date, amount: sign * amount }),
     fieldFor: { before_balance_update: "date" },
   });
   const { control } = editor;
+  const sign = useWatch({ control, name: "sign" });
 
   async function remove() {
     const confirmed = await ask({
@@ -83,12 +88,6 @@ function OneOffForm({ start }: { start: Partial<FundEntry> }) {
         label={t("fund.oneOff.direction")}
         options={SIGNS}
       />
-      <TextField
-        control={control}
-        name="label"
-        label={t("fund.oneOff.label")}
-        placeholder={t("fund.oneOff.labelExample")}
-      />
       <FieldRow>
         <AmountField
           grow
@@ -96,10 +95,18 @@ function OneOffForm({ start }: { start: Partial<FundEntry> }) {
           name="amount"
           label={t("fund.oneOff.amount")}
           currency={currency}
+          autoFocus={!start.amount}
           onSubmitEditing={editor.submit}
         />
         <DateField grow control={control} name="date" label={t("fund.oneOff.date")} />
       </FieldRow>
+      <TextField
+        control={control}
+        name="label"
+        label={t("fund.oneOff.label")}
+        placeholder={getDefaultOneOffLabel(sign)}
+        onSubmitEditing={editor.submit}
+      />
     </FormSheet>
   );
 }

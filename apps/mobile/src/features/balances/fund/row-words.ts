@@ -16,6 +16,9 @@ import { UNKNOWN_FIGURE } from "../chart/day-reading";
 /** Past this many characters, words beside an amount would squeeze the row's title. */
 const LONG_AMOUNT = 7;
 
+export const getDefaultOneOffLabel = (signedAmount: number) =>
+  t(signedAmount > 0 ? "fund.oneOff.paidIn" : "fund.oneOff.takenOut");
+
 /** Money in is green. */
 export const signedValue = (amount: Converted, currency: CurrencyCode) =>
   ({

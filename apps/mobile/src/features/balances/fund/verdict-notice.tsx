@@ -3,14 +3,19 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import Luggage from "lucide-react-native/icons/luggage";
 import type { ReactElement } from "react";
 
-import { moneyText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 import { useOffline, useOutlook } from "@/store/hooks";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 
 import { FixButtons } from "./fix-buttons";
-import { fixText, troubleText, troubleTone } from "./verdict-text";
+import {
+  fixText,
+  formatFreeToSpend,
+  formatVerdictContext,
+  troubleText,
+  troubleTone,
+} from "./verdict-text";
 
 /** One answer for the whole plan, and the next step. */
 export function VerdictNotice({ tryButton }: { tryButton: ReactElement }) {
@@ -30,11 +35,13 @@ export function VerdictNotice({ tryButton }: { tryButton: ReactElement }) {
   }
 
   if (verdict.kind !== "covered") {
+    const context = formatVerdictContext(outlook);
+    const advice = fix ? fixText(fix, outlook) : t("fund.verdict.fixWaiting");
     return (
       <Notice
         tone={troubleTone(verdict)}
         title={troubleText(verdict, outlook)}
-        message={fix ? fixText(fix, outlook) : t("fund.verdict.fixWaiting")}
+        message={context ? `${context} ${advice}` : advice}
       >
         {fix && <FixButtons fix={fix} />}
         {tryButton}
@@ -42,14 +49,14 @@ export function VerdictNotice({ tryButton }: { tryButton: ReactElement }) {
     );
   }
 
-  const amount = moneyText(verdict.freeToSpend, outlook.currency);
+  const freeToSpend = formatFreeToSpend(outlook);
   if (outlook.upcoming.length === 0) {
     return (
       <Notice
         tone="neutral"
         glyph={Luggage}
         title={t("fund.verdict.noTrips")}
-        message={t("fund.verdict.planOne", { amount })}
+        message={t("fund.verdict.planOne", { freeToSpend })}
       >
         <Button
           grow
@@ -63,13 +70,7 @@ export function VerdictNotice({ tryButton }: { tryButton: ReactElement }) {
   }
 
   return (
-    <Notice
-      tone="good"
-      title={t("fund.verdict.covered")}
-      message={
-        verdict.freeToSpend > 0 ? t("fund.verdict.free", { amount }) : t("fund.verdict.nothingFree")
-      }
-    >
+    <Notice tone="good" title={t("fund.verdict.covered")} message={freeToSpend}>
       {tryButton}
     </Notice>
   );

@@ -33,6 +33,11 @@ export function LeaveFigures({ year }: { year: LeaveYear }) {
           {t("leave.nextAccrual", { days: daysText(next.days), date: dateText(next.date, today) })}
         </Text>
       )}
+      {!current && (
+        <Text variant="caption" ink="muted">
+          {t("leave.yearAllowance", { days: daysText(year.allowance) })}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { LeaveLine } from "@leeway/core";
+import { type Day, laterOf, type LeaveLine } from "@leeway/core";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
@@ -39,7 +39,7 @@ export function LeaveView({ header }: { header: ReactElement }) {
             <LeaveBar year={year} />
             <LeaveWarnings year={year} />
           </Column>
-          <BookedHeading empty={booked.length === 0} />
+          <BookedHeading empty={booked.length === 0} defaultDate={laterOf(year.start, today)} />
         </>
       }
       renderItem={({ item }) => (
@@ -53,7 +53,7 @@ export function LeaveView({ header }: { header: ReactElement }) {
   );
 }
 
-function BookedHeading({ empty }: { empty: boolean }) {
+function BookedHeading({ empty, defaultDate }: { empty: boolean; defaultDate: Day }) {
   const offline = useOffline();
   return (
     <>
@@ -62,7 +62,8 @@ function BookedHeading({ empty }: { empty: boolean }) {
         action={{
           label: t("leave.other.add"),
           disabled: offline,
-          onPress: () => router.push("/edit-other-leave"),
+          onPress: () =>
+            router.push({ pathname: "/edit-other-leave", params: { date: defaultDate } }),
         }}
       />
       {empty && (

@@ -1,16 +1,19 @@
 import type { LeaveYear } from "@leeway/core";
+import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
 
 import { dateText } from "@/i18n/dates";
 import { daysText, numberText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
-import { useToday } from "@/store/hooks";
+import { useOffline, useToday } from "@/store/hooks";
+import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 
 import { lastDayText, nameOfLine } from "./leave-words";
 
 export function LeaveWarnings({ year }: { year: LeaveYear }) {
   const today = useToday();
+  const offline = useOffline();
   const { overbooked, lost, carriedOut, free } = year;
   const [tooEarly, ...others] = year.notEarned;
   return (
@@ -45,7 +48,16 @@ export function LeaveWarnings({ year }: { year: LeaveYear }) {
             carried: numberText(carriedOut),
             free: numberText(free),
           })}
-        />
+        >
+          {carriedOut === 0 && (
+            <Button
+              kind="outline"
+              label={t("leave.warnings.setCarryOver")}
+              disabled={offline}
+              onPress={() => router.push("/edit-leave")}
+            />
+          )}
+        </Notice>
       )}
     </>
   );

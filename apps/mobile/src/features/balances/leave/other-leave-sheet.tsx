@@ -1,4 +1,4 @@
-import { type LeaveEntry, LIMITS } from "@leeway/core";
+import { type Day, type LeaveEntry, LIMITS } from "@leeway/core";
 import { randomUUID } from "expo-crypto";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
@@ -27,15 +27,16 @@ const usualLabel = (gained: boolean) =>
   t(gained ? "leave.other.gainedLabel" : "leave.other.takenLabel");
 
 export function OtherLeaveSheet() {
-  const { entryId } = useLocalSearchParams<{ entryId?: string }>();
+  const { entryId, date } = useLocalSearchParams<{ entryId?: string; date?: string }>();
   const { entries } = usePlan().leave;
   // Kept from when the sheet opened, so that the form outlasts its own delete.
   const [entry] = useState(() => entries.find(({ id }) => id === entryId));
-  if (entry || !entryId) return <OtherLeaveForm entry={entry} />;
+  const defaultDate = dateRule().safeParse(date).data;
+  if (entry || !entryId) return <OtherLeaveForm entry={entry} defaultDate={defaultDate} />;
   return <ClosedSheet title={t("leave.other.title")} reason={t("leave.other.gone")} />;
 }
 
-function OtherLeaveForm({ entry }: { entry?: LeaveEntry }) {
+function OtherLeaveForm({ entry, defaultDate }: { entry?: LeaveEntry; defaultDate?: Day }) {
   const { today, leave } = useOutlook();
   const { start } = leave.thisYear;
   const [newId] = useState(randomUUID);
@@ -43,7 +44,7 @@ function OtherLeaveForm({ entry }: { entry?: LeaveEntry }) {
     defaults: {
       gained: entry ? entry.days > 0 : false,
       days: typedDays(Math.abs(entry?.days ?? 1)),
-      date: entry?.date ?? today,
+      date: entry?.date ?? defaultDate ?? today,
       label: entry?.label ?? "",
     },
     schema: () =>

@@ -2,7 +2,7 @@ import type { Minor } from "@leeway/core";
 import { StyleSheet, View } from "react-native";
 
 import { AmountField } from "@/features/forms/fields";
-import { moneyText, typedAmount } from "@/i18n/numbers";
+import { currencySymbol, moneyText, typedAmount } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 import { Slider } from "@/platform/slider";
 import { useOutlook } from "@/store/hooks";
@@ -10,6 +10,9 @@ import { Row } from "@/ui/layout";
 
 import type { SliderRange } from "./slider-range";
 import type { TrialEditor } from "./use-trial";
+
+const CHARACTER_WIDTH = 10;
+const FIELD_PADDING = 36;
 
 interface Props {
   editor: TrialEditor;
@@ -23,9 +26,12 @@ interface Props {
 export function AmountSlider({ editor: { control, form }, name, label, amount, range }: Props) {
   const { currency } = useOutlook();
   const { step, notches } = range;
+  // Sized for the slider's maximum, so that the layout is stable during a drag.
+  const longestText = currencySymbol(currency) + typedAmount(step * notches, currency);
+  const minWidth = longestText.length * CHARACTER_WIDTH + FIELD_PADDING;
   return (
     <Row gap="lg" align="flex-start">
-      <View style={styles.field}>
+      <View style={[styles.field, { minWidth }]}>
         <AmountField
           control={control}
           name={name}

@@ -13,6 +13,8 @@ import { t } from "@/i18n/translate";
 import { useOutlook, usePlan } from "@/store/hooks";
 import { showSnack } from "@/ui/snackbar";
 
+import { getDefaultOneOffLabel } from "../fund/row-words";
+
 /** The outlook without one entry, which may have been saved though its reply was lost. */
 function useOutlookWithout(plan: Plan, entryId: string) {
   const outlook = useOutlook();
@@ -49,7 +51,7 @@ export function useTrial(onApplied: () => void) {
     async save({ monthlySaving, oneOff: amount, date }) {
       setSavingAtFirstAttempt(savingBefore);
       if (monthlySaving !== plan.fund.monthlySaving) await saveMonthly(monthlySaving);
-      const label = t(amount > 0 ? "fund.oneOff.paidIn" : "fund.oneOff.takenOut");
+      const label = getDefaultOneOffLabel(amount);
       if (amount !== 0) await saveOneOff({ id, date, amount, label });
       else if (landed) await deleteOneOff(id);
     },
