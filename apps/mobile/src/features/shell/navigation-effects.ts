@@ -31,13 +31,17 @@ export function useRefreshOnNavigation() {
 export function useLapsedSession() {
   const dispatch = useAppDispatch();
   const inSheet = useRouteHas("(sheets)");
+  const inPlan = useRouteHas("(plan)");
+  const inBalances = useRouteHas("balances");
+  const hasOpenForm = useAppState((state) => state.openForms > 0);
+  // Try amounts is the plan's only form outside a sheet, and it stays mounted behind other pages.
+  const isFormVisible = hasOpenForm && (!inPlan || inBalances);
   const lapsed = useAppState(
-    ({ connection, synced, openForms }) =>
-      connection.session === "lapsed" && synced.account !== null && openForms === 0,
+    ({ connection, synced }) => connection.session === "lapsed" && synced.account !== null,
   );
   useEffect(() => {
-    if (lapsed && !inSheet) void dispatch(signOut({ unasked: true }));
-  }, [dispatch, inSheet, lapsed]);
+    if (lapsed && !inSheet && !isFormVisible) void dispatch(signOut({ unasked: true }));
+  }, [dispatch, inSheet, isFormVisible, lapsed]);
 }
 
 /** Follows a link or a tapped reminder, once there is a plan on screen and no form is open. */
