@@ -1,3 +1,4 @@
+import { stores } from "../support/device";
 import { expect, expectAccessible, test } from "../support/journey";
 import { addCost, addTrip, call, costOf, join, newPlanner, tick } from "../support/plans";
 import { balancesOn, button, plannerWithHotel, readout, today } from "./fund-helpers";
@@ -85,6 +86,8 @@ test("a one-off is added, edited and removed", async ({ page, openAs, errors }) 
     .click();
   await expect(readout(page)).toContainText("£1,000");
 
+  // A reload starts from the cache, which is written asynchronously.
+  await expect.poll(() => stores(page, new URL(link).searchParams.get("entryId")!)).toBe(false);
   await page.goto(link);
   await expect(page.getByText("This one-off was deleted")).toBeVisible();
 });

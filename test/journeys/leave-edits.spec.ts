@@ -82,7 +82,7 @@ test("the lost-days warning opens the carry-over setting", async ({ page, openAs
   await openAs(await newPlanner({ today }), onLeave);
   const warning = page.getByText("25 days will be lost");
   await expect(warning).toBeVisible();
-  await press(page, "Set carry-over");
+  await press(page, "Set a carry-over limit");
   await page.getByRole("radio", { name: "All", exact: true }).click();
   await save(page);
   await expect(warning).toBeHidden();

@@ -26,8 +26,8 @@ export const leave = {
     lost: "{days} will be lost on {date}",
     lostAboveLimit:
       "Only {carried} of your {free} free days {count, plural, one {carries} other {carry}} over.",
-    lostAll: "No unused days carry over. If yours do, set how many.",
-    setCarryOver: "Set carry-over",
+    lostAll: "No unused days carry over.",
+    setCarryOver: "Set a carry-over limit",
   },
   sum: {
     title: "How it adds up",

@@ -8,17 +8,10 @@ import { t } from "@/i18n/translate";
 import { useOutlook } from "@/store/hooks";
 import { Icon } from "@/ui/icon";
 import { ListRow } from "@/ui/list-row";
-import type { Ink } from "@/ui/theme";
 
 import { goToTrip } from "../go-to-trip";
 import { OneOffRow } from "./one-off-row";
-import { budgetDetail, runningText, shareWords, signedValue } from "./row-words";
-
-/** Matches the chart below zero: red for the projection, amber for the full-budget line. */
-function getRunningBalanceInk({ movement, balance, withBudgets }: LedgerLine): Ink {
-  if (movement.kind === "budget") return (withBudgets ?? 0) < 0 ? "caution" : "muted";
-  return (balance ?? 0) < 0 ? "danger" : "muted";
-}
+import { budgetDetail, getRunningBalanceProps, shareWords, signedValue } from "./row-words";
 
 /** Something that will move the fund, with where it leaves each line of the chart. */
 export function LedgerRow({ line }: { line: LedgerLine }) {
@@ -26,10 +19,7 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
   const { currency, today } = outlook;
   const { movement } = line;
   const date = dateText(movement.date, today);
-  const running = {
-    valueDetail: runningText(line, currency),
-    valueDetailInk: getRunningBalanceInk(line),
-  };
+  const running = getRunningBalanceProps(line, currency);
 
   switch (movement.kind) {
     case "saving":
@@ -61,7 +51,7 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
           title={t("fund.ledger.budget")}
           detail={budgetDetail(movement, outlook)}
           {...signedValue(movement.amount, currency)}
-          valueInk="muted"
+          valueInk={(line.withBudgets ?? 0) < 0 ? "caution" : "muted"}
           {...running}
           onPress={() => goToTrip(movement.trip)}
         />

@@ -13,9 +13,6 @@ import { t } from "@/i18n/translate";
 
 import { UNKNOWN_FIGURE } from "../chart/day-reading";
 
-/** Past this many characters, words beside an amount would squeeze the row's title. */
-const LONG_AMOUNT = 7;
-
 export const getDefaultOneOffLabel = (signedAmount: number) =>
   t(signedAmount > 0 ? "fund.oneOff.paidIn" : "fund.oneOff.takenOut");
 
@@ -26,20 +23,20 @@ export const signedValue = (amount: Converted, currency: CurrencyCode) =>
     valueInk: amount !== null && amount > 0 ? "good" : "text",
   }) as const;
 
-/** The balance after a line, and under it the full-budget line where that differs. */
-export function runningText(
+/** `ListRow` props for the balance after a line, and the full-budget balance where it differs. */
+export function getRunningBalanceProps(
   { movement, balance, withBudgets }: LedgerLine,
   currency: CurrencyCode,
 ) {
-  const lines = [];
-  if (balance !== null && movement.kind !== "budget") lines.push(moneyText(balance, currency));
-  if (withBudgets !== null && withBudgets !== balance) {
-    const amount = moneyText(withBudgets, currency);
-    lines.push(
-      [amount, t("fund.ledger.withBudgets")].join(amount.length > LONG_AMOUNT ? "\n" : " "),
-    );
-  }
-  return lines.join("\n");
+  const showsBalance = balance !== null && movement.kind !== "budget";
+  const showsBudgets = withBudgets !== null && withBudgets !== balance;
+  return {
+    valueDetail: showsBalance ? moneyText(balance, currency) : undefined,
+    valueDetailInk: showsBalance && balance < 0 ? "danger" : "muted",
+    footnote: showsBudgets
+      ? t("fund.ledger.withBudgets", { amount: moneyText(withBudgets, currency) })
+      : undefined,
+  } as const;
 }
 
 /** With no rate, the share shows in its own currency. */

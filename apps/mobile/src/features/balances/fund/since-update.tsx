@@ -9,6 +9,7 @@ import { useOutlook, usePlan } from "@/store/hooks";
 import { Icon } from "@/ui/icon";
 import { ListRow } from "@/ui/list-row";
 import { SectionHeading } from "@/ui/section-heading";
+import { Text } from "@/ui/text";
 
 import { FirstFew } from "../first-few";
 import { OneOffRow } from "./one-off-row";
@@ -30,8 +31,22 @@ export function SinceUpdate() {
         title={t("fund.since.title")}
         action={{ label, onPress: () => setChosen(!open) }}
       />
-      {open && <Changes />}
+      {open ? <Changes /> : <ChangesSummary />}
     </>
+  );
+}
+
+function ChangesSummary() {
+  const { fund, currency, today } = useOutlook();
+  const { openingBalance, openingDate } = usePlan().fund;
+  return (
+    <Text variant="caption" ink="muted">
+      {t("fund.since.summary", {
+        opening: moneyText(openingBalance, currency),
+        date: dateText(openingDate, today),
+        current: moneyText(fund.inFundToday, currency),
+      })}
+    </Text>
   );
 }
 

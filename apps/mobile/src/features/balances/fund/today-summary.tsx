@@ -24,6 +24,7 @@ export function TodaySummary() {
   const { inFundToday, projectedToday, monthlySaving } = fund;
   const figure = moneyText(inFundToday, currency);
   const roomy = figure.length * DIGIT_WIDTH + BUTTON_AND_MARGINS <= Math.min(width, COLUMN_WIDTH);
+  const updated = t("fund.today.updated", { date: dateText(openingDate, today) });
   const saving =
     monthlySaving === 0
       ? t("fund.today.noSaving")
@@ -37,7 +38,7 @@ export function TodaySummary() {
         label={t("fund.today.title")}
         figure={figure}
         ink={inFundToday < 0 ? "danger" : "text"}
-        detail={`${t("fund.today.updated", { date: dateText(openingDate, today) })} · ${saving}`}
+        detail={[updated, saving].join(roomy ? " · " : "\n")}
       >
         <Button
           kind="outline"

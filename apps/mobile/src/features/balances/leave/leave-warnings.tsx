@@ -51,6 +51,7 @@ export function LeaveWarnings({ year }: { year: LeaveYear }) {
         >
           {carriedOut === 0 && (
             <Button
+              grow
               kind="outline"
               label={t("leave.warnings.setCarryOver")}
               disabled={offline}
