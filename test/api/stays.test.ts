@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
-import { addCost, addStay, call, tripOf } from "../support/plans";
+import { beforeEach, describe, expect, test } from "vitest";
+import { addCost, addStay, call, costOf, tick, tripOf } from "../support/plans";
 import { expectRefusal, repeated, tripWith } from "./helpers";
 
 const june = (start, end) => ({ start_date: `2055-06-${start}`, end_date: `2055-06-${end}` });
@@ -40,4 +40,38 @@ test("a deleted stay leaves its costs unlinked, and the last one can't go", asyn
   const { stays, costs } = await tripOf(owner, trip_id);
   expect(costs).toMatchObject([{ stayId: null }]);
   await expectRefusal(call(owner, "delete_stay", { stay_id: stays[0].id }), "last_stay");
+});
+
+describe("a cost due on the trip's start date", () => {
+  let owner, trip_id, stay_id, cost_id;
+  const getDueDate = async () => (await costOf(owner, cost_id)).due;
+
+  beforeEach(async () => {
+    stay_id = randomUUID();
+    ({ owner, trip_id } = await tripWith(0, { stay_id, ...june(15, 20) }));
+    cost_id = await addCost(owner, trip_id, { due_date: "2055-06-15" });
+  });
+
+  test("moves when the first stay is rescheduled", async () => {
+    await repeated(() => addStay(owner, trip_id, { stay_id, ...june(10, 12) }));
+    expect(await getDueDate()).toBe("2055-06-10");
+  });
+
+  test("moves when the first stay is deleted", async () => {
+    await addStay(owner, trip_id, june(20, 25));
+    await call(owner, "delete_stay", { stay_id });
+    expect(await getDueDate()).toBe("2055-06-20");
+  });
+
+  test("keeps its date once it is paid", async () => {
+    await tick(owner, cost_id);
+    await addStay(owner, trip_id, { stay_id, ...june(10, 12) });
+    expect(await getDueDate()).toBe("2055-06-15");
+  });
+
+  test("stops moving once it has another due date", async () => {
+    await addCost(owner, trip_id, { cost_id, due_date: "2055-03-01" });
+    await addStay(owner, trip_id, { stay_id, ...june(10, 12) });
+    expect(await getDueDate()).toBe("2055-03-01");
+  });
 });
