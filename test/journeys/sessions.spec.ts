@@ -63,6 +63,26 @@ test.describe("opened in airplane mode with a token that expired two hours ago",
   });
 });
 
+for (const status of [402, 429, 540]) {
+  test(`HTTP ${status} on a token refresh keeps the session`, async ({ page, openAs }) => {
+    const planner = await newPlanner();
+    await addTrip(planner);
+    await openAs(planner, { now: `${TODAY}T09:00:00Z` });
+    await expectStored(page, "Rome");
+
+    await page.route(/grant_type=refresh_token/, (route) => route.fulfill({ status, json: {} }));
+    await page.clock.setSystemTime(`${TODAY}T12:00:00Z`);
+    await Promise.all([page.waitForResponse(isRenewal), page.reload()]);
+    await expect(rowOf(page, "Rome")).toBeVisible();
+    await page.clock.fastForward(10_000);
+    await expect(banner(page)).toBeVisible();
+
+    await page.unrouteAll({ behavior: "wait" });
+    await page.clock.fastForward(15_000);
+    await expect(button(page, "Join")).toBeEnabled({ timeout: 30_000 });
+  });
+}
+
 test("a token that the server turns down is renewed, and the save goes through", async ({
   page,
   openAs,

@@ -6,20 +6,27 @@ import { fetchWithDeadline } from "./deadline";
 import { SETTINGS } from "./settings";
 
 export const SESSION_KEY = "leeway-session";
-const RENEWAL_RETRY_MS = 2_000;
+const NETWORK_ERROR_RETRY_MS = 2_000;
+const HTTP_ERROR_RETRY_MS = 15_000;
+/** The statuses with which Auth rejects a refresh token. Others, such as 429, are temporary. */
+const TOKEN_REJECTED_STATUSES = [400, 401, 403, 404];
 
 export const forgetSession = () => AsyncStorage.removeItem(SESSION_KEY);
 
 /**
- * Keeps trying to renew a token until the server answers. Told of a failure, the SDK would not try
- * again for a minute, and the app would stay offline that long after the network came back.
+ * Retries a token refresh until Auth accepts or rejects the token. The SDK would wait a minute after
+ * a network error, and would sign the user out after a rate limit or a paused project's response.
  */
-const fetchForSdk: typeof fetch = (input, init) =>
-  fetchWithDeadline(input, init).catch(async (error) => {
-    if (!String(input).endsWith("grant_type=refresh_token")) throw error;
-    await new Promise((resume) => setTimeout(resume, RENEWAL_RETRY_MS));
-    return fetchForSdk(input, init);
-  });
+const fetchWithRefreshRetry: typeof fetch = async (input, init) => {
+  if (!String(input).endsWith("grant_type=refresh_token")) return fetchWithDeadline(input, init);
+  while (true) {
+    const response = await fetchWithDeadline(input, init).catch(() => null);
+    if (response && (response.ok || TOKEN_REJECTED_STATUSES.includes(response.status)))
+      return response;
+    const delayMs = response ? HTTP_ERROR_RETRY_MS : NETWORK_ERROR_RETRY_MS;
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+  }
+};
 
 let client: SupabaseClient<Database> | undefined;
 
@@ -27,7 +34,7 @@ let client: SupabaseClient<Database> | undefined;
 export function supabase() {
   client ??= createClient<Database>(SETTINGS.supabaseUrl, SETTINGS.supabaseKey, {
     auth: { storage: AsyncStorage, storageKey: SESSION_KEY, detectSessionInUrl: false },
-    global: { fetch: fetchForSdk },
+    global: { fetch: fetchWithRefreshRetry },
   });
   return client;
 }
