@@ -2,7 +2,7 @@ import { LIMITS } from "@leeway/core";
 import { photoAt } from "../api/photo-helpers";
 import { expect, expectAccessible, test } from "../support/journey";
 import { rowOf } from "../support/leave-screens";
-import { addTrip, befriend, join, newPlanner, tripOf } from "../support/plans";
+import { addTrip, befriend, call, join, newPlanner, tripOf } from "../support/plans";
 import { now } from "../support/sharing";
 import { answer, button, dialog, fill, press, save } from "../support/trip-screens";
 import {
@@ -74,6 +74,22 @@ test("a deleted trip leaves no file behind", async ({ page, openAs }) => {
   await expectCover(button(page, "Change photo"), await trip.photoUrl());
   await press(page, "Delete");
   await answer(page, "Delete Rome?", "Delete");
+  await expect(page.getByText("Plan your first trip")).toBeVisible();
+  expect(await trip.files()).toEqual([]);
+});
+
+test("the last member's leaving removes the photo, with a stale member list", async ({
+  page,
+  openAs,
+}) => {
+  const trip = await photoTrip({ uploaded: true });
+  const member = await newPlanner();
+  await join(member, trip.owner, trip.id);
+  await openAs(trip.owner, { path: `/trip/${trip.id}`, now });
+  await press(page, "Leave trip");
+  await call(member, "leave_trip", { trip_id: trip.id, today: member.today });
+
+  await answer(page, "Leave Rome?", "Leave trip");
   await expect(page.getByText("Plan your first trip")).toBeVisible();
   expect(await trip.files()).toEqual([]);
 });

@@ -1,3 +1,5 @@
+import { Image } from "expo-image";
+
 import { type Account, dropSession } from "@/data/auth";
 import { forgetDevice } from "@/data/devices";
 
@@ -28,4 +30,5 @@ export const signOut =
     if (online && reminders.token) await forgetDevice(reminders.token).catch(() => {});
     await dropSession({ online });
     dispatch(signedOut({ unasked }));
+    await Image.clearDiskCache();
   };
