@@ -33,10 +33,8 @@ export interface Outlook {
 export interface TripOutlook extends TripFigures {
   /** Null once the trip is over. */
   funding: TripFunding | null;
-  leaveFollowsDates: boolean;
   /** The leave left once the trip begins. Null after that. */
   leaveAfter: number | null;
-  leaveNotEarned: boolean;
 }
 
 export interface FundOutlook extends FundToday, FundLedger, FundForecast {
@@ -72,7 +70,6 @@ export function projectPlan(plan: Plan, today: Day): Outlook {
   const trips = figures.map((own): TripOutlook => {
     // Named one by one, since a spread is far slower.
     const { trip, start, end, status, daysAway, total, share, stays, leaveDays } = own;
-    const leaveLines = leave.linesOfTrip(trip.id);
     return {
       trip,
       start,
@@ -84,9 +81,7 @@ export function projectPlan(plan: Plan, today: Day): Outlook {
       stays,
       funding: fundingOf.get(trip) ?? null,
       leaveDays,
-      leaveFollowsDates: trip.leaveDays === null,
-      leaveAfter: status === "planned" ? (leaveLines[0]?.left ?? null) : null,
-      leaveNotEarned: leaveLines.some((line) => line.notEarned),
+      leaveAfter: status === "planned" ? (leave.linesOfTrip(trip.id)[0]?.left ?? null) : null,
     };
   });
 

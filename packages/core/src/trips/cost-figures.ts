@@ -5,12 +5,10 @@ import type { Cost, Fund, Seat, Share, Trip } from "../plan";
 
 /** One cost as the user sees it, in the home currency. */
 export interface CostFigures {
-  amount: Converted;
   /** The user's share in the cost's currency, unless they are not in the split. */
   share: Share | undefined;
   ownShare: Converted;
   outstanding: Converted;
-  overpaid: Converted;
   paid: boolean;
   overdue: boolean;
   allYours: boolean;
@@ -40,11 +38,9 @@ export function costFigures(
   const share = ownShareOf(trip, cost);
   const outstanding = share ? outstandingOf(share) : 0;
   return {
-    amount: toHome(cost.amount, cost.currency),
     share,
     ownShare: toHome(share?.amount ?? 0, cost.currency),
     outstanding: toHome(outstanding, cost.currency),
-    overpaid: toHome(share ? overpaidOf(share) : 0, cost.currency),
     paid: share !== undefined && outstanding === 0,
     overdue: outstanding > 0 && cost.due < today,
     allYours: share?.amount === cost.amount,
