@@ -76,6 +76,7 @@ const planFor = ({ today, home, rates, fund, leave, trips }: WrittenPlan): Plan 
       amount: toMinor(amount, home),
       label: `One-off ${index + 1}`,
       costId: null,
+      paidBefore: 0,
       byOwner: false,
     })),
   },

@@ -99,7 +99,8 @@ create table public.fund_entries (
   amount bigint not null,
   label private.label not null,
   cost_id uuid references public.costs on delete set null,
-  -- What the share's `paid` became with this payment, which tells a top-up from the first one.
+  -- The share's `paid` before and after this payment, so that a top-up can be undone separately.
+  paid_before bigint not null default 0,
   paid_up_to bigint,
   by_owner boolean not null default false,
   -- Inside the opening balance. Kept so that an untick knows what was taken.

@@ -22,9 +22,11 @@ declare
 begin
   -- Only the payer knows what is already out of their balance.
   if by_owner or from_fund is not false then
-    insert into public.fund_entries (user_id, kind, date, amount, label, cost_id, paid_up_to, by_owner)
+    insert into public.fund_entries (
+      user_id, kind, date, amount, label, cost_id, paid_before, paid_up_to, by_owner
+    )
     select payer, 'payment', today, -private.exchange(s.amount - s.paid, c.currency, u.home_currency),
-      c.label, c.id, s.amount, by_owner
+      c.label, c.id, s.paid, s.amount, by_owner
     from public.cost_shares s, public.costs c, public.users u
     where s.cost_id = cost_id and s.seat = seat and s.paid < s.amount
       and c.id = cost_id and u.id = payer;
@@ -56,7 +58,13 @@ begin
   update public.cost_shares s
   set paid = still_paid, paid_date = case when still_paid > 0 then s.paid_date end
   where s.cost_id = cost_id and s.seat = seat and s.paid > still_paid;
-  -- Clears a share that was kept only for its payment.
+  -- With no payment left, a null `split` (everyone) includes the members who joined meanwhile.
+  insert into public.cost_shares (cost_id, seat, trip_id)
+  select c.id, m.seat, c.trip_id
+  from public.costs c join public.trip_members m on m.trip_id = c.trip_id
+  where c.id = cost_id and c.split is null and not private.has_payment(cost_id)
+  on conflict do nothing;
+  -- Also deletes a share that was kept only for its payment.
   perform private.divide_costs(private.trip_of_cost(cost_id), array[cost_id]);
 end $$;
 

@@ -72,7 +72,7 @@ begin
         'entries', array(
           select item from public.fund_entries e, lateral (
             select e.id, e.kind, e.date, e.amount, e.label,
-              e.cost_id as "costId", e.by_owner as "byOwner"
+              e.cost_id as "costId", e.paid_before as "paidBefore", e.by_owner as "byOwner"
           ) item
           where not e.settled order by e.date, e.paid_up_to, e.id
         )

@@ -32,6 +32,7 @@ test("a tick takes the share once, and an untick gives it back once", async () =
       amount: -600_00,
       label: "Hotel",
       costId: cost_id,
+      paidBefore: 0,
       byOwner: false,
     },
   ]);

@@ -135,3 +135,10 @@ test("shares sum to the cost through any run of joins, departures, ticks and edi
     expect(cost.shares.reduce((sum, share) => sum + share.amount, 0)).toBe(cost.amount);
   }
 });
+
+test("unticking the last payment adds a member who joined while it was paid", async () => {
+  await tick(owner, cost_id);
+  await newcomerJoins();
+  await untick(owner, cost_id);
+  expect(await amounts()).toEqual({ 0: 225, 1: 225, 2: 225, 3: 225 });
+});

@@ -23,6 +23,21 @@ test("a tick takes a share from the fund, and can be undone later", async ({ pag
   await expect(hotel).toBeVisible();
 });
 
+test("undoing a top-up keeps the share's earlier payment", async ({ page, openAs }) => {
+  const { planner, tripId, costId } = await plannerWithHotel(300_00);
+  await tick(planner, costId);
+  await call(planner, "update_balance", { amount: 700_00, today });
+  await addCost(planner, tripId, { cost_id: costId, amount: 400_00 });
+  await tick(planner, costId);
+
+  await openAs(planner, balancesOn());
+  await button(page, "Show").click();
+  await button(page, /^Hotel Rome · Paid 7 Jan −£100/).click();
+  await button(page, "Mark as unpaid").click();
+  await expect(readout(page)).toContainText("£700");
+  expect((await costOf(planner, costId)).shares).toMatchObject([{ amount: 400_00, paid: 300_00 }]);
+});
+
 test("a member says that what the owner ticked was already out of their balance", async ({
   page,
   openAs,

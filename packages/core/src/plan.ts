@@ -48,6 +48,8 @@ export interface FundEntry {
   label: string;
   /** The cost that a payment was for, while the user still has a share of it. */
   costId: string | null;
+  /** The share's `paid` before this payment, in the cost's currency. Above zero for a top-up. */
+  paidBefore: Minor;
   /** The trip's owner ticked it for the user. */
   byOwner: boolean;
 }

@@ -74,6 +74,7 @@ export const anEntry = (amount: number, date: Day, kind: FundEntry["kind"] = "on
   amount,
   label: "Bonus",
   costId: null,
+  paidBefore: 0,
   byOwner: false,
 });
 

@@ -1,9 +1,8 @@
 import type { Cost, FundEntry, Trip } from "@leeway/core";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 
-import { markAlreadyOut } from "@/data/payments";
+import { markAlreadyOut, untickShare } from "@/data/payments";
 import { useWrite } from "@/features/forms/use-write";
-import { useTicks } from "@/features/payments/use-ticks";
 import { dateText } from "@/i18n/dates";
 import { moneyText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
@@ -23,7 +22,6 @@ export interface Payment {
 export function PaymentRow({ entry, paidFor }: Payment) {
   const { currency, today } = useOutlook();
   const offline = useOffline();
-  const { untick } = useTicks();
   const { run } = useWrite();
   const facts = { amount: moneyText(-entry.amount, currency), date: dateText(entry.date, today) };
   const when = t(entry.byOwner ? "fund.since.byOwner" : "fund.since.paid", facts);
@@ -39,7 +37,14 @@ export function PaymentRow({ entry, paidFor }: Payment) {
           ]
         : [{ label: t("fund.since.putBack"), answer: "put back" }],
     });
-    if (choice === "untick" && paidFor) await untick(paidFor.trip, paidFor.cost);
+    if (choice === "untick" && paidFor) {
+      const { trip, cost } = paidFor;
+      // `back_to` keeps the share's earlier payments, which may already be settled.
+      await run(
+        () => untickShare({ cost_id: cost.id, seat: trip.seat, today, back_to: entry.paidBefore }),
+        () => showSnack(t("payments.unticked", { label: cost.label })),
+      );
+    }
     if (choice === "put back") {
       await run(
         () => markAlreadyOut({ entry_id: entry.id }),
