@@ -111,3 +111,10 @@ test("an unknown link leads back to the app", async ({ page }) => {
   await press(page, "Go to Trips");
   await expect(page.getByLabel("Email")).toBeVisible();
 });
+
+test("the password field takes focus when the email is already entered", async ({ page }) => {
+  await page.goto("/");
+  await page.getByLabel("Email").fill(newEmail());
+  await press(page, "Use a password instead");
+  await expect(page.getByLabel("Password")).toBeFocused();
+});

@@ -53,8 +53,8 @@ export function Notice({ tone, title, glyph, message, alert, action, children }:
       role={alert ? "alert" : undefined}
       style={[styles.notice, action && styles.withAction, { backgroundColor: fill }]}
     >
-      <Row gap="md">
-        <Row grow gap="sm" align="flex-start">
+      <Row wrap style={styles.header}>
+        <Row grow gap="sm" align="flex-start" style={styles.title}>
           <View style={styles.glyph}>
             <Icon glyph={glyph ?? GLYPHS[tone]} size={18} ink={ink} />
           </View>
@@ -83,6 +83,9 @@ const styles = StyleSheet.create({
   },
   notice: { padding: SPACE.md, borderRadius: RADIUS.lg },
   withAction: { paddingVertical: SPACE.sm },
+  header: { columnGap: SPACE.md },
+  // At large font scales, `action` wraps below the title.
+  title: { minWidth: "50%" },
   glyph: { paddingTop: 1 },
   message: { fontSize: 14, lineHeight: 20 },
   actions: { marginTop: SPACE.sm },

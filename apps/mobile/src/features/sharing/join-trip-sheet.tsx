@@ -57,7 +57,7 @@ function Offer({ trip, accept }: { trip: InvitedTrip; accept: () => Promise<unkn
   const over = statusOn(trip, useToday()) === "past";
   return (
     <>
-      <Cover trip={trip} style={{ aspectRatio: 2, borderRadius: RADIUS.lg }} />
+      <Cover trip={trip} style={{ aspectRatio: 2.4, borderRadius: RADIUS.lg }} />
       <Column gap="xs">
         <Text variant="title" level={3}>
           {trip.title}

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { createAccount, enterWithPassword, mailCode } from "@/data/auth";
@@ -29,6 +29,7 @@ export function SignInSteps({ knownEmail }: { knownEmail?: string }) {
     defaultValues: { email: knownEmail ?? "", password: "" },
     resolver,
   });
+  const hasEmail = useWatch({ control, name: "email" }) !== "";
 
   const requestCode = () =>
     handleSubmit(({ email }) =>
@@ -68,6 +69,7 @@ export function SignInSteps({ knownEmail }: { knownEmail?: string }) {
           name="password"
           label={t("signIn.password")}
           secureTextEntry
+          autoFocus={hasEmail}
           autoComplete="current-password"
           autoCapitalize="none"
           enterKeyHint="go"
