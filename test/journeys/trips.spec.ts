@@ -100,6 +100,14 @@ test("the owner renames a trip, sets its leave and goes back to the dates", asyn
   });
 });
 
+test("a sheet under another sheet is hidden from screen readers", async ({ page, openAs }) => {
+  await openAs(await newPlanner({ today }), { path: "/new-trip", now });
+  await press(page, "Currency: GBP");
+  await expect(dialog(page, "Currency")).toBeVisible();
+  await expect(button(page, "Save")).toHaveCount(0);
+  await expectAccessible(page);
+});
+
 test("deleting a trip asks first, and never calls it missing", async ({ page, openAs }) => {
   const planner = await newPlanner({ today });
   const tripId = await addTrip(planner);

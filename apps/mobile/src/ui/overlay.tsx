@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Appear } from "./appear";
 import { defineStyles } from "./theme";
 import { COLUMN_WIDTH, RADIUS } from "./tokens";
+import { useIsCovered } from "./use-is-covered";
 
 export interface OverlayProps {
   label: string;
@@ -16,12 +17,14 @@ export interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { paddingTop: top }]}>

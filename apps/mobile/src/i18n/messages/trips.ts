@@ -8,7 +8,7 @@ export const trips = {
   empty: {
     title: "Plan your first trip",
     next: "Plan your next trip",
-    message: "Say where and when, and see whether your fund and your leave will stretch to it.",
+    message: "Say where and when, and see whether your fund and leave will stretch to it.",
   },
   countdown: {
     days: "{count, plural, one {Tomorrow} other {In {number} days}}",

@@ -10,6 +10,7 @@ import { t } from "@/i18n/translate";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Column } from "@/ui/layout";
+import { TOUCH_TARGET } from "@/ui/tokens";
 
 import { CostRow, CostsHeading } from "../costs/cost-list";
 import { StayRow, StaysHeading } from "../stay-list";
@@ -56,7 +57,7 @@ function TripContent({ figures }: { figures: TripOutlook }) {
           ListFooterComponent={<TripFoot figures={figures} />}
           onScroll={({ nativeEvent: { contentOffset } }) => {
             setIsCoverHidden(contentOffset.y > COVER_HEIGHT / 2);
-            setIsHeadingHidden(contentOffset.y > COVER_HEIGHT);
+            setIsHeadingHidden(contentOffset.y > COVER_HEIGHT - TOUCH_TARGET);
           }}
         />
       </Column>

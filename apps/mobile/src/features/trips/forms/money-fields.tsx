@@ -58,4 +58,4 @@ export function MoneyFields({ label, hint, currencyFixed }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ currency: { minWidth: 104, maxWidth: "100%" } });
+const styles = StyleSheet.create({ currency: { width: 116 } });

@@ -45,5 +45,5 @@ export function TripCard({ figures }: { figures: TripOutlook }) {
 
 const styles = StyleSheet.create({
   line: { columnGap: SPACE.md, rowGap: SPACE.xs },
-  title: { flexGrow: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexBasis: "50%" },
 });
