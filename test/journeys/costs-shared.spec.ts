@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from "../support/journey";
+import { returnToApp } from "../support/leave-screens";
 import { addCost, addTrip, call, join, newPlanner, tick, tripOf } from "../support/plans";
 import { setRates } from "../support/rates";
 import {
@@ -117,4 +118,20 @@ test("a cost that all members paid reports its status once", async ({ page, open
   await tick(owner, costId, 1);
   await openAs(owner, onTrip(tripId));
   await expect(button(page, /^Hotel/)).toHaveAccessibleName("Hotel Everyone has paid £300 of £600");
+});
+
+test("a cost saves after a member of its split leaves while the form is open", async ({
+  page,
+  openAs,
+}) => {
+  const { owner, companion, tripId } = await tripForTwo();
+  await addCost(owner, tripId, { split: [0, 1] });
+  await openAs(owner, onTrip(tripId));
+  await press(page, /^Hotel/);
+  await call(companion, "leave_trip", { trip_id: tripId, today });
+  await returnToApp(page);
+  await expect(checkbox(page, "Companion")).toBeHidden();
+
+  await save(page, { Amount: "700" });
+  await expectFigure(page, "Your share", "£700");
 });

@@ -157,3 +157,22 @@ test("offline, the code can be read but members and invites can't change", async
   await expect(button(page, "New code")).toBeDisabled();
   await expect(button(page, "Switch off")).toBeDisabled();
 });
+
+const AFTER_TRIP = "2055-07-01T09:00:00Z";
+
+test("the owner of a past trip switches its invite off", async ({ page, openAs }) => {
+  const { owner, tripId, onTrip } = await tripOfThree();
+  await openAs(owner, { ...onTrip, now: AFTER_TRIP });
+  await button(page, "Switch off invite").click();
+  await expect(page.getByText("Invites are off")).toBeVisible();
+  expect((await tripOf(owner, tripId)).inviteActive).toBe(false);
+});
+
+test("a member leaves a past trip", async ({ page, openAs }) => {
+  const { member, tripId, onTrip } = await tripOfThree();
+  await openAs(member, { ...onTrip, now: AFTER_TRIP });
+  await button(page, "Leave trip").click();
+  await answer(page, "Leave Rome?", "Leave trip");
+  await expect(page).toHaveURL("/");
+  expect(await tripOf(member, tripId)).toBeUndefined();
+});

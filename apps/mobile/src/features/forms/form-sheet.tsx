@@ -6,12 +6,12 @@ import { type FieldValues, FormProvider, useFormState } from "react-hook-form";
 
 import { Sheet } from "@/features/shell/sheet";
 import { t } from "@/i18n/translate";
-import { ask } from "@/platform/ask";
 import { useOffline } from "@/store/hooks";
 import { Button } from "@/ui/button";
 import type { Glyph } from "@/ui/icon";
 import { Row } from "@/ui/layout";
 
+import { askIfSure } from "./ask-if-sure";
 import { SaveFailure } from "./save-failure";
 import type { Editor } from "./use-editor";
 
@@ -30,8 +30,10 @@ export function FormSheet<Typed extends FieldValues, Values>(props: Props<Typed,
   const { isDirty } = useFormState({ control: editor.control });
   const blocked = useOffline() || editor.busy;
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (editor.isFinished() || (await askToDiscard())) navigation.dispatch(data.action);
+  // A pending write cannot be cancelled, and its callback navigates, so the sheet stays open.
+  usePreventRemove(isDirty || editor.busy, async ({ data }) => {
+    const canClose = editor.isFinished() || (!editor.busy && (await askToDiscard()));
+    if (canClose) navigation.dispatch(data.action);
   });
 
   return (
@@ -61,8 +63,4 @@ export function FormSheet<Typed extends FieldValues, Values>(props: Props<Typed,
 }
 
 const askToDiscard = () =>
-  ask({
-    title: t("forms.discard.title"),
-    message: t("forms.discard.message"),
-    choices: [{ label: t("forms.discard.confirm"), answer: true, destructive: true }],
-  });
+  askIfSure(t("forms.discard.title"), t("forms.discard.message"), t("forms.discard.confirm"));

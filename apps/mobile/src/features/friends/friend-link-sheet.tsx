@@ -2,8 +2,9 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share from "lucide-react-native/icons/share";
 
 import { replaceFriendLink } from "@/data/friends";
+import { askIfSure } from "@/features/forms/ask-if-sure";
 import { CopyBox } from "@/features/sharing/copy-box";
-import { askIfSure, WriteButton } from "@/features/sharing/write-button";
+import { WriteButton } from "@/features/sharing/write-button";
 import { Sheet } from "@/features/shell/sheet";
 import { t } from "@/i18n/translate";
 import { usePlan } from "@/store/hooks";

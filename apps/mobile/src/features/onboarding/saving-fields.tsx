@@ -19,7 +19,13 @@ export const savingRules = (currency: CurrencyCode) => ({
   savingDay: z.number(),
 });
 
-export function SavingFields({ currency }: { currency: CurrencyCode }) {
+export function SavingFields({
+  currency,
+  autoFocus,
+}: {
+  currency: CurrencyCode;
+  autoFocus?: boolean;
+}) {
   const { control } = useFormContext<{ monthlySaving: string; savingDay: number }>();
   const savingDay = useWatch({ control, name: "savingDay" });
   const today = useToday();
@@ -31,6 +37,7 @@ export function SavingFields({ currency }: { currency: CurrencyCode }) {
         name="monthlySaving"
         label={t("onboarding.monthlySaving")}
         currency={currency}
+        autoFocus={autoFocus}
       />
       <ChoiceField
         grow

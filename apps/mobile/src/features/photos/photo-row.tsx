@@ -9,7 +9,7 @@ import { Field } from "@/ui/field";
 import { CoverButton } from "./cover-button";
 
 /** A form's labelled way into the photo sheet, which saves by itself. For the trip's owner. */
-export function PhotoRow({ trip }: { trip: Trip }) {
+export function PhotoRow({ trip, disabled }: { trip: Trip; disabled: boolean }) {
   const offline = useOffline();
   return (
     <Field label={t("photos.photo")}>
@@ -17,7 +17,7 @@ export function PhotoRow({ trip }: { trip: Trip }) {
         trip={trip}
         label={t("photos.change")}
         glyph={ChevronRight}
-        disabled={offline}
+        disabled={offline || disabled}
         onPress={() => router.navigate({ pathname: "/edit-photo", params: { tripId: trip.id } })}
       />
     </Field>

@@ -1,9 +1,9 @@
 import type { Trip } from "@leeway/core";
 
+import { askIfSure } from "@/features/forms/ask-if-sure";
 import { t } from "@/i18n/translate";
 
 import { ownsTrip } from "./owns-trip";
-import { askIfSure } from "./write-button";
 
 /** Says what leaving will do. Resolves with true, or with null if the user stays. */
 export function askToLeave(trip: Trip) {

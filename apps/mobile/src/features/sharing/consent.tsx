@@ -1,4 +1,6 @@
-import { type ComponentProps, useState } from "react";
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { type ComponentProps, useRef, useState } from "react";
 
 import type { Failure } from "@/data/failure";
 import { SaveFailure } from "@/features/forms/save-failure";
@@ -23,10 +25,22 @@ export function Consent({ terms, label, accept, onAccepted }: Props) {
   const offline = useOffline();
   const [failure, setFailure] = useState<Failure | null>(null);
   const { run, busy } = useWrite(setFailure);
+  const navigation = useNavigation();
+  const isAccepted = useRef(false);
+
+  // `onAccepted` navigates, so the sheet stays open while `accept` is pending.
+  usePreventRemove(busy, ({ data }) => {
+    if (isAccepted.current) navigation.dispatch(data.action);
+  });
+
   function confirm() {
     setFailure(null);
-    void run(accept, onAccepted);
+    void run(accept, () => {
+      isAccepted.current = true;
+      onAccepted();
+    });
   }
+
   return (
     <>
       <Column gap="md">

@@ -4,6 +4,7 @@ import Share from "lucide-react-native/icons/share";
 import UserLock from "lucide-react-native/icons/user-lock";
 
 import { replaceCode, switchInvite } from "@/data/sharing";
+import { askIfSure } from "@/features/forms/ask-if-sure";
 import { Sheet } from "@/features/shell/sheet";
 import { TripSheet } from "@/features/trips/trip-sheet";
 import { t } from "@/i18n/translate";
@@ -16,7 +17,7 @@ import { Text } from "@/ui/text";
 import { CopyBox } from "./copy-box";
 import { codeText, linkTo } from "./links";
 import { ownsTrip } from "./owns-trip";
-import { askIfSure, WriteButton } from "./write-button";
+import { WriteButton } from "./write-button";
 
 export function InviteSheet() {
   return (

@@ -1,20 +1,17 @@
 import type { Member, Trip } from "@leeway/core";
 
-import { leaveTrip, removeMember } from "@/data/sharing";
-import { goBack } from "@/features/shell/go-back";
+import { removeMember } from "@/data/sharing";
 import { t } from "@/i18n/translate";
 import { Avatar } from "@/ui/avatar";
 import { Column } from "@/ui/layout";
 import { ListRow } from "@/ui/list-row";
 import { SectionHeading } from "@/ui/section-heading";
-import { showSnack } from "@/ui/snackbar";
 import { SPACE } from "@/ui/tokens";
 
-import { askToLeave } from "./ask-to-leave";
 import { InviteButton } from "./invite-button";
+import { LeaveTripButton } from "./leave-trip-button";
 import { ownsTrip } from "./owns-trip";
 import { RemoveButton } from "./remove-button";
-import { WriteButton } from "./write-button";
 
 interface Props {
   trip: Trip;
@@ -50,21 +47,7 @@ function MemberList({ trip, readOnly }: Props) {
 /** Anyone may leave, and the owner may remove the others. */
 function WayOut({ trip, member: { name, seat } }: { trip: Trip; member: Member }) {
   const { title } = trip;
-  if (seat === trip.seat) {
-    return (
-      <WriteButton
-        kind="link"
-        label={t("sharing.leave.action")}
-        askFirst={() => askToLeave(trip)}
-        request={() => leaveTrip(trip)}
-        onDone={() => {
-          goBack();
-          showSnack(t("sharing.leave.done", { title }));
-        }}
-        style={{ marginStart: SPACE.md }}
-      />
-    );
-  }
+  if (seat === trip.seat) return <LeaveTripButton trip={trip} style={{ marginStart: SPACE.md }} />;
   if (!ownsTrip(trip)) return null;
   return (
     <RemoveButton

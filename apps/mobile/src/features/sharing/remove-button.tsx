@@ -1,8 +1,9 @@
+import { askIfSure } from "@/features/forms/ask-if-sure";
 import { t } from "@/i18n/translate";
 import { showSnack } from "@/ui/snackbar";
 import { SPACE } from "@/ui/tokens";
 
-import { askIfSure, WriteButton } from "./write-button";
+import { WriteButton } from "./write-button";
 
 interface Props {
   name: string;

@@ -1,7 +1,6 @@
 import type { ComponentProps } from "react";
 
 import { useWrite } from "@/features/forms/use-write";
-import { ask } from "@/platform/ask";
 import { useOffline } from "@/store/hooks";
 import { Button } from "@/ui/button";
 
@@ -21,6 +20,3 @@ export function WriteButton({ askFirst, request, onDone, ...button }: Props) {
   }
   return <Button {...button} busy={busy} disabled={offline || busy} onPress={press} />;
 }
-
-export const askIfSure = (title: string, message: string, label: string) =>
-  ask({ title, message, choices: [{ label, answer: true, destructive: true }] });

@@ -1,6 +1,6 @@
 import type { Trip } from "@leeway/core";
 
-import { askIfSure } from "@/features/sharing/write-button";
+import { askIfSure } from "@/features/forms/ask-if-sure";
 import { t } from "@/i18n/translate";
 
 export const askToDelete = (name: string, message: string) =>

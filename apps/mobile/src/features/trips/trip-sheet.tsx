@@ -1,10 +1,9 @@
 import type { TripOutlook } from "@leeway/core";
 import { type ReactNode, useState } from "react";
 
+import { ClosedSheet } from "@/features/forms/closed-sheet";
 import { ownsTrip } from "@/features/sharing/owns-trip";
-import { Sheet } from "@/features/shell/sheet";
 import { t } from "@/i18n/translate";
-import { Notice } from "@/ui/notice";
 
 import { useRouteTrip } from "./use-route-trip";
 
@@ -26,12 +25,4 @@ export function TripSheet({ title, editedBy, children }: Props) {
   });
   if (figures && !refusal) return children(figures);
   return <ClosedSheet title={title} reason={refusal ?? t("failures.trip_not_found")} />;
-}
-
-export function ClosedSheet({ title, reason }: { title: string; reason: string }) {
-  return (
-    <Sheet title={title}>
-      <Notice tone="neutral" title={reason} />
-    </Sheet>
-  );
 }

@@ -6,11 +6,11 @@ import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { deleteOneOff, saveOneOff } from "@/data/fund";
+import { ClosedSheet } from "@/features/forms/closed-sheet";
 import { AmountField, ChoiceField, DateField, TextField } from "@/features/forms/fields";
 import { FormSheet } from "@/features/forms/form-sheet";
 import { amountRule, dateRule, textRule } from "@/features/forms/rules";
 import { useEditor } from "@/features/forms/use-editor";
-import { ClosedSheet } from "@/features/trips/trip-sheet";
 import { typedAmount } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
 import { ask } from "@/platform/ask";

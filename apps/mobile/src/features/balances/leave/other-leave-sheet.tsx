@@ -6,11 +6,11 @@ import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { deleteOtherLeave, saveOtherLeave } from "@/data/leave";
+import { ClosedSheet } from "@/features/forms/closed-sheet";
 import { ChoiceField, DateField, DaysField, TextField } from "@/features/forms/fields";
 import { FormSheet } from "@/features/forms/form-sheet";
 import { dateRule, daysRule, textRule } from "@/features/forms/rules";
 import { useEditor } from "@/features/forms/use-editor";
-import { ClosedSheet } from "@/features/trips/trip-sheet";
 import { dateText } from "@/i18n/dates";
 import { daysText, typedDays } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";

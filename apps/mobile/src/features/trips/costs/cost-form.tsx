@@ -18,7 +18,7 @@ import { answeredTicks } from "./answered-ticks";
 import { costRules, type TypedCost } from "./cost-draft";
 import { DueFields } from "./due-fields";
 import { PaidField } from "./paid-field";
-import { keepsPayment } from "./split";
+import { keepsPayment, sharingSeats } from "./split";
 import { SplitField } from "./split-field";
 
 interface Props {
@@ -50,7 +50,8 @@ export function CostForm({ trip, cost, defaults }: Props) {
         trip_id: trip.id,
         due_date: due,
         stay_id: stayId ?? undefined,
-        split: split ?? undefined,
+        // `split` may still hold the seat of a member who left while the form was open.
+        split: split ? sharingSeats(trip, cost, { split, ticks: values.ticks }) : undefined,
         today,
       }),
     onSaved(_, { ticks }) {

@@ -2,11 +2,12 @@ import type { TripOutlook } from "@leeway/core";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
+import { ClosedSheet } from "@/features/forms/closed-sheet";
 import { ownsTrip } from "@/features/sharing/owns-trip";
 import { t } from "@/i18n/translate";
 import { useOffline, useOutlook } from "@/store/hooks";
 
-import { ClosedSheet, TripSheet } from "../trip-sheet";
+import { TripSheet } from "../trip-sheet";
 import { useLastKnown } from "../use-route-trip";
 import { newCost, typedCost } from "./cost-draft";
 import { CostForm } from "./cost-form";

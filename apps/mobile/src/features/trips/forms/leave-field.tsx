@@ -21,7 +21,7 @@ export const leaveRules = ({ followsDates }: { followsDates: boolean }) => ({
 });
 
 /** Shows the trip's weekdays until the user types a number, and offers the way back. */
-export function LeaveField({ weekdays }: { weekdays: number }) {
+export function LeaveField({ weekdays, autoFocus }: { weekdays: number; autoFocus?: boolean }) {
   const { control, setValue, clearErrors } = useFormContext<ReturnType<typeof typedLeave>>();
   const followsDates = useWatch({ control, name: "followsDates" });
   const follow = (follows: boolean) => setValue("followsDates", follows, { shouldDirty: true });
@@ -33,6 +33,7 @@ export function LeaveField({ weekdays }: { weekdays: number }) {
         name="leaveDays"
         label={t("trips.form.leaveDays")}
         hint={t(followsDates ? "trips.form.leaveFollows" : "trips.form.leaveIsOwn")}
+        autoFocus={autoFocus}
         onEdit={() => follow(false)}
         {...(followsDates && { value: typedDays(weekdays) })}
       />

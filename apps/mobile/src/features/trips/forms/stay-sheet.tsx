@@ -5,6 +5,7 @@ import { useState } from "react";
 import * as z from "zod/mini";
 
 import { deleteStay, saveStay } from "@/data/trips";
+import { ClosedSheet } from "@/features/forms/closed-sheet";
 import { FormSheet } from "@/features/forms/form-sheet";
 import { useEditor } from "@/features/forms/use-editor";
 import { goBack } from "@/features/shell/go-back";
@@ -13,7 +14,7 @@ import { t } from "@/i18n/translate";
 import { useOutlook } from "@/store/hooks";
 
 import { askToDelete } from "../ask-to-delete";
-import { ClosedSheet, TripSheet } from "../trip-sheet";
+import { TripSheet } from "../trip-sheet";
 import { useLastKnown } from "../use-route-trip";
 import { confirmDates } from "./confirm-dates";
 import { StayFields } from "./stay-fields";

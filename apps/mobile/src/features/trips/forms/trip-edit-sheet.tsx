@@ -74,15 +74,15 @@ function TripForm({ figures: { trip, stays, start, end } }: { figures: TripOutlo
             label={t("trips.form.title")}
             onSubmitEditing={editor.submit}
           />
-          <PhotoRow trip={trip} />
+          <PhotoRow trip={trip} disabled={editor.busy} />
         </>
       )}
       <LeaveField weekdays={weekdaysIn(start, end)} />
       {owner && (
         <View style={{ marginTop: -SPACE.md }}>
-          <StaysHeading editable tripId={trip.id} />
+          <StaysHeading editable={!editor.busy} tripId={trip.id} />
           {stays.map((stay) => (
-            <StayRow key={stay.stay.id} editable tripId={trip.id} figures={stay} />
+            <StayRow key={stay.stay.id} editable={!editor.busy} tripId={trip.id} figures={stay} />
           ))}
         </View>
       )}
