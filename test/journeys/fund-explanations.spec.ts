@@ -14,7 +14,7 @@ test("a shortfall names the largest unpaid cost that is due by the trip's start"
   await addCost(planner, tripId, { label: "Due later", amount: 950_00, due_date: "2027-06-11" });
   await tick(planner, await addCost(planner, tripId, { label: "Paid", amount: 1000_00 }));
   await openAs(planner, balancesOn());
-  await expect(button(page, /^Rome −£200/)).toContainText("Biggest cost: Hotel, £900");
+  await expect(button(page, /^Rome −£200/)).toContainText("Biggest cost: Hotel · £900");
 });
 
 test("a shortfall inherited from an earlier trip names none of its own costs", async ({

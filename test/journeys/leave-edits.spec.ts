@@ -87,3 +87,14 @@ test("the lost-days warning opens the carry-over setting", async ({ page, openAs
   await save(page);
   await expect(warning).toBeHidden();
 });
+
+test("typing straight after a tap on a trip replaces its days", async ({ page, openAs }) => {
+  const planner = await newPlanner({ today });
+  await addTrip(planner);
+  await openAs(planner, onLeave);
+  await rowOf(page, "Rome").click();
+  await expect.poll(() => page.evaluate("String(getSelection())")).toBe("5");
+  await page.keyboard.type("3");
+  await save(page);
+  await expectDays(page, "Left on 31 Dec: 22 days");
+});

@@ -79,3 +79,15 @@ test("deletion says what becomes of each trip, and passes a shared one on", asyn
     { seat: 1, name: "Companion", role: "owner" },
   ]);
 });
+
+for (const [rowTitle, fieldLabel] of [
+  ["Monthly saving", "Monthly saving"],
+  ["Name", "Your name"],
+  ["Password", "New password"],
+]) {
+  test(`the ${rowTitle} sheet focuses its first field`, async ({ page, openAs }) => {
+    await openAs(await newPlanner(), inSettings);
+    await rowOf(page, rowTitle).click();
+    await expect(page.getByLabel(fieldLabel, { exact: true })).toBeFocused();
+  });
+}

@@ -3,12 +3,12 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { eraseAccount } from "@/data/account";
 import type { Failure } from "@/data/failure";
+import { askIfSure } from "@/features/forms/ask-if-sure";
 import { SaveFailure } from "@/features/forms/save-failure";
 import { useWrite } from "@/features/forms/use-write";
 import { goBack } from "@/features/shell/go-back";
 import { Sheet } from "@/features/shell/sheet";
 import { t } from "@/i18n/translate";
-import { ask } from "@/platform/ask";
 import { useAppDispatch, useAppState, useOffline, usePlan } from "@/store/hooks";
 import { signOut } from "@/store/session";
 import { Button } from "@/ui/button";
@@ -34,10 +34,11 @@ export function DeleteAccountSheet() {
   }, [interrupted]);
 
   async function confirm() {
-    const sure = await ask({
-      title: t("settings.deletion.question"),
-      choices: [{ label: t("common.delete"), answer: true, destructive: true }],
-    });
+    const sure = await askIfSure(
+      t("settings.deletion.question"),
+      t("settings.deletion.consequence"),
+      t("common.delete"),
+    );
     if (!sure) return;
     setFailure(null);
     await erase();

@@ -23,7 +23,7 @@ export function SavingSheet() {
   return (
     <FormSheet title={t("settings.saving.title")} editor={editor}>
       <Text ink="muted">{t("settings.saving.fromToday")}</Text>
-      <SavingFields currency={currency} />
+      <SavingFields autoFocus currency={currency} />
     </FormSheet>
   );
 }

@@ -58,6 +58,7 @@ export const settings = {
       "On shared trips, what you paid stays under “Former member”, and the others take on what you haven’t.",
     confirm: "Delete my account",
     question: "Delete your account for good?",
+    consequence: "Your plan can’t be restored afterwards.",
     keep: "Keep my account",
   },
 } as const;

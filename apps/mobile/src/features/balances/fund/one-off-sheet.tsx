@@ -7,13 +7,13 @@ import * as z from "zod/mini";
 
 import { deleteOneOff, saveOneOff } from "@/data/fund";
 import { ClosedSheet } from "@/features/forms/closed-sheet";
+import { askIfSure } from "@/features/forms/ask-if-sure";
 import { AmountField, ChoiceField, DateField, TextField } from "@/features/forms/fields";
 import { FormSheet } from "@/features/forms/form-sheet";
 import { amountRule, dateRule, textRule } from "@/features/forms/rules";
 import { useEditor } from "@/features/forms/use-editor";
 import { typedAmount } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
-import { ask } from "@/platform/ask";
 import { useOutlook, usePlan } from "@/store/hooks";
 import { FieldRow } from "@/ui/field";
 
@@ -67,11 +67,11 @@ function OneOffForm({ start }: { start: Partial<FundEntry> }) {
   const sign = useWatch({ control, name: "sign" });
 
   async function remove() {
-    const confirmed = await ask({
-      title: t("fund.oneOff.confirmDelete"),
-      message: t("fund.oneOff.deleteMessage"),
-      choices: [{ label: t("common.delete"), answer: true, destructive: true }],
-    });
+    const confirmed = await askIfSure(
+      t("fund.oneOff.confirmDelete"),
+      t("fund.oneOff.deleteMessage"),
+      t("common.delete"),
+    );
     if (confirmed) await editor.finishWith(() => deleteOneOff(id));
   }
 

@@ -35,7 +35,7 @@ function LeaveDaysForm({ figures }: { figures: TripOutlook }) {
         detail={spanText(figures, today)}
         leading={<CoverThumb trip={trip} />}
       />
-      <LeaveField weekdays={weekdaysIn(start, end)} />
+      <LeaveField autoFocus weekdays={weekdaysIn(start, end)} />
     </FormSheet>
   );
 }

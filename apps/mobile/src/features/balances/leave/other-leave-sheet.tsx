@@ -7,6 +7,7 @@ import * as z from "zod/mini";
 
 import { deleteOtherLeave, saveOtherLeave } from "@/data/leave";
 import { ClosedSheet } from "@/features/forms/closed-sheet";
+import { askIfSure } from "@/features/forms/ask-if-sure";
 import { ChoiceField, DateField, DaysField, TextField } from "@/features/forms/fields";
 import { FormSheet } from "@/features/forms/form-sheet";
 import { dateRule, daysRule, textRule } from "@/features/forms/rules";
@@ -14,7 +15,6 @@ import { useEditor } from "@/features/forms/use-editor";
 import { dateText } from "@/i18n/dates";
 import { daysText, typedDays } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
-import { ask } from "@/platform/ask";
 import { useOutlook, usePlan } from "@/store/hooks";
 import { FieldRow } from "@/ui/field";
 
@@ -102,10 +102,10 @@ function OtherLeaveForm({ entry, defaultDate }: { entry?: LeaveEntry; defaultDat
 }
 
 const askToDelete = ({ label, days }: LeaveEntry) =>
-  ask({
-    title: t("leave.other.removeTitle", { label }),
-    message: t(days > 0 ? "leave.other.removeGained" : "leave.other.removeTaken", {
+  askIfSure(
+    t("leave.other.removeTitle", { label }),
+    t(days > 0 ? "leave.other.removeGained" : "leave.other.removeTaken", {
       days: daysText(Math.abs(days)),
     }),
-    choices: [{ label: t("common.delete"), answer: true, destructive: true }],
-  });
+    t("common.delete"),
+  );
