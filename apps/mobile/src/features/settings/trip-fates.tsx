@@ -3,6 +3,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 import UsersRound from "lucide-react-native/icons/users-round";
 
+import { findNextOwner } from "@/features/sharing/next-owner";
 import { ownsTrip } from "@/features/sharing/owns-trip";
 import { numberText } from "@/i18n/numbers";
 import { t } from "@/i18n/translate";
@@ -20,10 +21,13 @@ const FATES = [
 
 function outcomeFor(trip: Trip) {
   const { title } = trip;
-  const heir = trip.members.find(({ seat }) => seat !== trip.seat);
-  if (!heir) return { fate: "deleted", text: title };
+  const nextOwner = findNextOwner(trip);
+  if (!nextOwner) return { fate: "deleted", text: title };
   if (!ownsTrip(trip)) return { fate: "left", text: title };
-  return { fate: "passedOn", text: t("settings.deletion.passedTo", { title, name: heir.name }) };
+  return {
+    fate: "passedOn",
+    text: t("settings.deletion.passedTo", { title, name: nextOwner.name }),
+  };
 }
 
 /** What deleting the account would do to each of the user's trips. */
