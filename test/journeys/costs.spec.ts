@@ -60,7 +60,7 @@ test("a cost counts against a lone budget, and the rest can become a cost", asyn
   await save(page, { "What is it for?": "Hotel", Amount: "600" });
   await expectFigure(page, "Trip total", "£2,000");
   await expect(
-    page.getByText("£400 gap on 7 Jun, if you spend the whole Rome budget").last(),
+    page.getByText("£400 gap on 7 Jun, if you spend the whole budget for Rome").last(),
   ).toBeVisible();
 
   await press(page, "Add as a cost");

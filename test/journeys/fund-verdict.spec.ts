@@ -57,7 +57,7 @@ test("a budget's gap can be traced, and only its owner may add it as a cost", as
     await newPlanner({ today, name: "Member" }),
   ];
   await join(member, owner, await addTrip(owner, { budget: 5000_00 }));
-  const gap = "£500 gap on 7 Jun, if you spend the whole Rome budget";
+  const gap = "£500 gap on 7 Jun, if you spend the whole budget for Rome";
 
   const memberPage = await openAnother(member, balancesOn());
   await expect(memberPage.getByText(gap)).toBeVisible();

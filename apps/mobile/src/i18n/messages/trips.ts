@@ -25,7 +25,7 @@ export const trips = {
     covered: "Covered",
     short: "Short by {amount}",
     costGap: "{amount} gap on {date}, when {label} is due",
-    budgetGap: "{amount} gap on {date}, if you spend the whole {place} budget",
+    budgetGap: "{amount} gap on {date}, if you spend the whole budget for {place}",
     catchesUp: "Your fund doesn’t catch up until {date}",
     staysShort: "Your fund won’t cover this trip",
     seeFix: "See the fix",
