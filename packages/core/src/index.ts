@@ -17,6 +17,7 @@ export type {
 export type { Dip, PlanVerdict } from "./fund/plan-verdict";
 export * from "./fund/saving-days";
 export { CHART_MONTHS } from "./fund/schedule";
+export * from "./fund/shortfall-cause";
 export type { Gap, Shortfall, TripFunding, TripVerdict } from "./fund/trip-verdict";
 export * from "./fund/try-amounts";
 export * from "./group-by";

@@ -1,4 +1,4 @@
-import type { Outlook, Shortfall } from "@leeway/core";
+import { findShortfallCause, type Outlook, type Shortfall } from "@leeway/core";
 
 import { CoverThumb } from "@/features/photos/cover";
 import { dateText } from "@/i18n/dates";
@@ -12,7 +12,6 @@ import { defineStyles } from "@/ui/theme";
 import { SPACE } from "@/ui/tokens";
 
 import { goToTrip } from "../go-to-trip";
-import { findShortfallCause } from "./shortfall-cause";
 
 /** Unlike a `ListRow`, its captions run under the amount, because they are too long for a column. */
 export function ShortfallRow({ shortfall }: { shortfall: Shortfall }) {
@@ -62,7 +61,7 @@ function formatCause(shortfall: Shortfall, outlook: Outlook) {
   if (!cause) return t("fund.troubles.alreadyBelowZero");
   return t("fund.troubles.largestCost", {
     label: cause.cost.label,
-    amount: moneyText(cause.amount, outlook.currency),
+    amount: moneyText(-(cause.amount ?? 0), outlook.currency),
   });
 }
 
