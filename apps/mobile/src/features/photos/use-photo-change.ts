@@ -4,7 +4,7 @@ import { useState } from "react";
 
 import type { Failure } from "@/data/failure";
 import { chooseStockPhoto, uploadTripPhoto } from "@/data/photos";
-import { goBack } from "@/features/shell/go-back";
+import { useCloseScreen } from "@/features/forms/use-close-screen";
 import { t } from "@/i18n/translate";
 import { type LibraryProblem, pickLibraryPhoto } from "@/platform/photo-library";
 import { useAppDispatch } from "@/store/hooks";
@@ -21,6 +21,7 @@ export type PhotoProblem = LibraryProblem | { failure: Failure; retry: () => voi
 export function usePhotoChange(tripId: string) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [pending, setPending] = useState<Source | null>(null);
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
 
@@ -37,14 +38,11 @@ export function usePhotoChange(tripId: string) {
   // An upload can outlast its sheet. It must then close no other screen, and still report a failure.
   function save(source: Source, request: () => Promise<unknown>) {
     begin(source);
-    dispatch(changePhoto(tripId, request)).then(
-      () => navigation.isFocused() && goBack(),
-      (failure: Failure) => {
-        const retry = () => save(source, request);
-        if (navigation.isFocused()) end({ failure, retry });
-        else showSnack(t("photos.unfinished"), { label: t("common.tryAgain"), onPress: retry });
-      },
-    );
+    dispatch(changePhoto(tripId, request)).then(closeScreen, (failure: Failure) => {
+      const retry = () => save(source, request);
+      if (navigation.isFocused()) end({ failure, retry });
+      else showSnack(t("photos.unfinished"), { label: t("common.tryAgain"), onPress: retry });
+    });
   }
 
   async function chooseFromLibrary() {

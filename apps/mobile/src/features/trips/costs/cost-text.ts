@@ -41,14 +41,15 @@ export function paymentText(share: Share, { currency }: Cost) {
 export const placeOf = (trip: Trip, cost: Cost) =>
   trip.stays.find(({ id }) => id === cost.stayId)?.place;
 
-const isPaidByEveryone = ({ shares }: Cost) => shares.length > 1 && shares.every(isPaidUp);
+const isPaidByEveryone = (shares: Share[]) => shares.every(isPaidUp);
 
 /** Where the user stands with a cost: "Due 7 Aug · Mahé". */
 export function standingText(outlook: Outlook, trip: Trip, cost: Cost) {
   const { share, paid, overdue } = costFigures(outlook, trip, cost);
   const date = dateText(cost.due, outlook.today);
   // `payersText` already reports this state as "Everyone has paid".
-  if (share && isPaidByEveryone(cost) && overpaidOf(share) === 0) return placeOf(trip, cost);
+  const isSharedAndPaid = cost.shares.length > 1 && isPaidByEveryone(cost.shares);
+  if (share && isSharedAndPaid && overpaidOf(share) === 0) return placeOf(trip, cost);
   return dotted(
     !paid && t(overdue ? "trips.costs.overdue" : "trips.costs.due", { date }),
     share && (paid || share.paid > 0) && paymentText(share, cost),
@@ -61,7 +62,7 @@ export function payersText(trip: Trip, { shares }: Cost) {
   const payers = shares.filter(isPaidUp).map(({ seat }) => seat);
   const others = payers.filter((seat) => seat !== trip.seat);
   if (others.length === 0) return undefined;
-  if (payers.length === shares.length) return t("trips.costs.allPaid");
+  if (isPaidByEveryone(shares)) return t("trips.costs.allPaid");
   return others.length <= NAMES_IN_A_ROW
     ? t("trips.costs.paidBy", { names: seatNames(trip, others), count: others.length })
     : t("trips.costs.paidCount", {
