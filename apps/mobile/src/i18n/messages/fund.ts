@@ -30,7 +30,7 @@ export const fund = {
     gap: "{trip} has a gap of {amount}",
     dip: "Your fund is {amount} below zero on {date}",
     dipCause: "{label} takes {amount} that day.",
-    dipBudgetCause: "The rest of the {place} budget takes {amount} that day.",
+    dipBudgetCause: "The rest of the budget for {place} takes {amount} that day.",
     otherTrips:
       "{count, plural, one {One other trip needs} other {{number} other trips need}} more too.",
     covered: "Every trip is covered",
